@@ -1,0 +1,3 @@
+//! Balances and the credit ledger.
+
+pub fn start_workers(_state: &crate::state::AppState) {}

@@ -1,0 +1,4 @@
+//! Durable jobs, leased from PostgreSQL.
+
+#[derive(Default)]
+pub struct JobQueue {}

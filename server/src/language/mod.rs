@@ -1,0 +1,1 @@
+//! Detection, normalization and segmentation of Urdu and English text.

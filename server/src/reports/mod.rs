@@ -1,0 +1,5 @@
+//! Reports of generated content.
+
+pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
+    utoipa_axum::router::OpenApiRouter::new()
+}

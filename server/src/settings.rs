@@ -1,0 +1,31 @@
+//! All settings of `khayal-server serve`. Each module declares and validates its own.
+
+use crate::{
+    accounts, auth, chat, config, database, documents, http, mail, media, providers, voices,
+};
+
+#[derive(clap::Parser)]
+pub struct Settings {
+    #[command(flatten)]
+    pub listener: http::ListenerSettings,
+    #[command(flatten)]
+    pub database: database::DatabaseSettings,
+    #[command(flatten)]
+    pub transport_policy: config::TransportPolicy,
+    #[command(flatten)]
+    pub mail: mail::MailSettings,
+    #[command(flatten)]
+    pub media: media::MediaSettings,
+    #[command(flatten)]
+    pub providers: providers::ProviderSettings,
+    #[command(flatten)]
+    pub auth: auth::AuthSettings,
+    #[command(flatten)]
+    pub billing: accounts::BillingSettings,
+    #[command(flatten)]
+    pub chat: chat::ChatSettings,
+    #[command(flatten)]
+    pub documents: documents::DocumentSettings,
+    #[command(flatten)]
+    pub voices: voices::VoiceSettings,
+}

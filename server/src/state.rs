@@ -1,0 +1,70 @@
+//! The services that handlers and workers share.
+
+use std::{ops::Deref, sync::Arc};
+
+use axum::extract::FromRef;
+use sqlx::PgPool;
+use tokio_util::{sync::CancellationToken, task::TaskTracker};
+
+use crate::{
+    auth::Authenticator, catalog::Catalog, chat::ChatRuntime, documents::DocumentRuntime,
+    jobs::JobQueue, mail::Mailer, media::MediaStore, providers::Providers, settings::Settings,
+    voices::StockVoices,
+};
+
+#[derive(Clone)]
+pub struct AppState(Arc<Services>);
+
+pub struct Services {
+    pub settings: Settings,
+    pub pool: PgPool,
+    pub providers: Providers,
+    pub media: MediaStore,
+    pub jobs: JobQueue,
+    pub mailer: Mailer,
+    pub catalog: Catalog,
+    pub authenticator: Authenticator,
+    pub chat: ChatRuntime,
+    pub documents: DocumentRuntime,
+    pub stock_voices: StockVoices,
+    /// Tasks that shutdown waits for.
+    pub tasks: TaskTracker,
+    /// Cancelled when shutdown begins.
+    pub shutdown: CancellationToken,
+}
+
+impl AppState {
+    /// Builds every service. Fails with the name of the first invalid setting.
+    pub fn new(settings: Settings, pool: PgPool) -> anyhow::Result<Self> {
+        let providers = Providers::new(&settings.providers, &settings.transport_policy)?;
+        Ok(Self(Arc::new(Services {
+            media: MediaStore::new(&settings.media, &settings.transport_policy)?,
+            jobs: JobQueue::default(),
+            mailer: Mailer::new(&settings.mail, &settings.transport_policy)?,
+            catalog: Catalog::new(&settings, &providers)?,
+            authenticator: Authenticator::new(&settings.auth)?,
+            chat: ChatRuntime::new(&settings.chat)?,
+            documents: DocumentRuntime::new(&settings.documents)?,
+            stock_voices: StockVoices::new(&settings.voices)?,
+            tasks: TaskTracker::new(),
+            shutdown: CancellationToken::new(),
+            providers,
+            pool,
+            settings,
+        })))
+    }
+}
+
+impl Deref for AppState {
+    type Target = Services;
+
+    fn deref(&self) -> &Services {
+        &self.0
+    }
+}
+
+impl FromRef<AppState> for PgPool {
+    fn from_ref(state: &AppState) -> Self {
+        state.pool.clone()
+    }
+}
