@@ -1,0 +1,90 @@
+/* A phone with a notch and a home indicator. */
+:root {
+  --inset-top: 50px;
+  --inset-bottom: 34px;
+  --status-bar-padding: 6px 28px 0 38px;
+}
+
+/* A small Android phone with gesture navigation. */
+@media (max-height: 699px) {
+  :root {
+    --inset-top: 24px;
+    --inset-bottom: 16px;
+    --status-bar-padding: 0 16px;
+  }
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: none;
+  -webkit-font-smoothing: antialiased;
+}
+
+/* Phones draw no focus ring around a text input. */
+input,
+textarea {
+  outline: none;
+}
+
+/* react-native-safe-area-context reads the insets from this element's padding. */
+body > div[style*='safe-area-inset'] {
+  padding-top: var(--inset-top) !important;
+  padding-bottom: var(--inset-bottom) !important;
+}
+
+.status-bar,
+.home-indicator {
+  position: fixed;
+  color: white;
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+
+.status-bar {
+  inset: 0 0 auto;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  box-sizing: border-box;
+  height: var(--inset-top);
+  padding: var(--status-bar-padding);
+}
+
+.status-bar::before {
+  content: '9:41';
+  font: 15px Inter-SemiBold, sans-serif;
+}
+
+.home-indicator {
+  bottom: calc(var(--inset-bottom) / 4);
+  left: calc(50% - 67px);
+  width: 134px;
+  height: 5px;
+  border-radius: 3px;
+  background: currentColor;
+}
+
+video {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+}
+
+.video-cover {
+  object-fit: cover;
+}
+
+.video-contain {
+  object-fit: contain;
+}
