@@ -1,0 +1,137 @@
+import {
+  baseApi,
+  rewriteQueryData,
+  runOnSuccess,
+  undoOnFailure,
+  writeQueryData,
+} from './baseApi';
+import { initializeMessages } from './messagesApi';
+import {
+  buildCursorQuery,
+  findPageItem,
+  removePageItem,
+  upsertPageItem,
+} from './pagination';
+import { paths } from './paths';
+
+const SEARCH_RESULTS_TAG = { type: 'Conversation', id: 'SEARCH_RESULTS' };
+
+const conversationsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    /** The argument is the search text; `''` lists every conversation. */
+    getConversations: build.infiniteQuery({
+      ...buildCursorQuery(query => ({
+        url: paths.conversations,
+        params: { query: query || undefined },
+      })),
+      providesTags: (data, error, query) => [
+        query ? SEARCH_RESULTS_TAG : 'Conversation',
+      ],
+    }),
+    getConversation: build.query({
+      query: paths.conversation,
+      providesTags: (data, error, id) => [{ type: 'Conversation', id }],
+    }),
+    createConversation: build.mutation({
+      query: body => ({ url: paths.conversations, method: 'POST', body }),
+      onQueryStarted: (body, { dispatch, queryFulfilled }) =>
+        runOnSuccess(queryFulfilled, ({ id }) =>
+          dispatch(initializeMessages(id)),
+        ),
+    }),
+    updateConversation: build.mutation({
+      query: ({ id, ...body }) => ({
+        url: paths.conversation(id),
+        method: 'PATCH',
+        body,
+      }),
+      onQueryStarted: (changes, { dispatch, queryFulfilled }) =>
+        undoOnFailure(queryFulfilled, [
+          dispatch(
+            baseApi.util.updateQueryData('getConversation', changes.id, draft =>
+              Object.assign(draft, changes),
+            ),
+          ),
+          ...dispatch(patchLists(draft => applyChanges(draft, changes))),
+        ]),
+    }),
+    deleteConversation: build.mutation({
+      query: id => ({ url: paths.conversation(id), method: 'DELETE' }),
+      onQueryStarted: (id, { dispatch, queryFulfilled }) =>
+        undoOnFailure(
+          queryFulfilled,
+          dispatch(patchLists(draft => removePageItem(draft, id))),
+        ),
+      invalidatesTags: (data, error, id) =>
+        error
+          ? []
+          : [
+              { type: 'Conversation', id },
+              { type: 'Message', id },
+            ],
+    }),
+  }),
+});
+
+export const {
+  useCreateConversationMutation,
+  useDeleteConversationMutation,
+  useGetConversationQuery,
+  useGetConversationsInfiniteQuery,
+  useUpdateConversationMutation,
+} = conversationsApi;
+
+export const createConversation = body =>
+  conversationsApi.endpoints.createConversation.initiate(body, {
+    track: false,
+  });
+
+/**
+ * Thunk that refetches one conversation and moves it to its position in the
+ * cached list, which costs one request however many pages are loaded.
+ * Resolves with the conversation, or `undefined` if the request fails.
+ */
+export const refreshConversation = id => async dispatch => {
+  await dispatch(baseApi.util.getRunningQueryThunk('getConversation', id));
+  const { data: conversation, isSuccess } = await dispatch(
+    conversationsApi.endpoints.getConversation.initiate(id, {
+      subscribe: false,
+      forceRefetch: true,
+    }),
+  );
+  if (!isSuccess) {
+    return undefined;
+  }
+  dispatch(
+    rewriteQueryData('getConversations', '', draft =>
+      repositionConversation(draft, conversation),
+    ),
+  );
+  dispatch(baseApi.util.invalidateTags([SEARCH_RESULTS_TAG]));
+  return conversation;
+};
+
+/** Thunk that applies `recipe` to the list and to every cached search. */
+const patchLists = recipe => (dispatch, getState) =>
+  baseApi.util
+    .selectCachedArgsForQuery(getState(), 'getConversations')
+    .map(query =>
+      dispatch(baseApi.util.updateQueryData('getConversations', query, recipe)),
+    );
+
+function applyChanges(draft, changes) {
+  const conversation = findPageItem(draft, changes.id);
+  if (conversation) {
+    repositionConversation(draft, { ...conversation, ...changes });
+  }
+}
+
+/** Keeps the server's order: pinned first, then newest first. */
+function repositionConversation(draft, conversation) {
+  removePageItem(draft, conversation.id);
+  upsertPageItem(draft, conversation, other =>
+    other.isPinned === conversation.isPinned
+      ? Date.parse(other.updatedAt) <= Date.parse(conversation.updatedAt)
+      : conversation.isPinned,
+  );
+}

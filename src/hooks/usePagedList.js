@@ -1,0 +1,41 @@
+import { useMemo, useState } from 'react';
+import { getPageItems } from '../api/pagination';
+
+/**
+ * Adapts the result of an infinite query hook to a list. Cached items stay
+ * readable when a refetch fails, so `error` is set only when there are none.
+ */
+export const usePagedList = ({
+  currentData,
+  error,
+  isFetching,
+  isFetchingNextPage,
+  hasNextPage,
+  fetchNextPage,
+  refetch,
+}) => {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const items = useMemo(() => getPageItems(currentData), [currentData]);
+
+  const refresh = async () => {
+    setIsRefreshing(true);
+    await refetch();
+    setIsRefreshing(false);
+  };
+
+  const loadMore = () => {
+    if (hasNextPage && !isFetching) {
+      fetchNextPage();
+    }
+  };
+
+  return {
+    items,
+    isLoading: !currentData && isFetching,
+    error: currentData || isFetching ? undefined : error,
+    isRefreshing,
+    refresh,
+    isLoadingMore: isFetchingNextPage,
+    loadMore,
+  };
+};

@@ -1,0 +1,24 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { endSession } from './sessionSlice';
+
+const initialState = { items: [] };
+
+/** Composer text that has not been sent, as `{ key, text }`, last edited first. */
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    setDraft: (state, { payload: draft }) => {
+      const otherDrafts = state.items.filter(({ key }) => key !== draft.key);
+      state.items = draft.text ? [draft, ...otherDrafts] : otherDrafts;
+    },
+  },
+  extraReducers: builder => builder.addCase(endSession, () => initialState),
+  selectors: {
+    selectDraftText: (state, key) =>
+      state.items.find(draft => draft.key === key)?.text ?? '',
+  },
+});
+
+export const { setDraft } = draftsSlice.actions;
+export const { selectDraftText } = draftsSlice.selectors;
