@@ -17,6 +17,7 @@ pub mod health;
 pub mod http;
 pub mod jobs;
 pub mod language;
+pub mod locale;
 pub mod mail;
 pub mod media;
 pub mod media_files;

@@ -26,6 +26,8 @@ pub enum ErrorCode {
     MethodNotAllowed,
     Conflict,
     SeatLimitReached,
+    AlreadyInvited,
+    AlreadyInTeam,
     DuplicateReport,
     FileTooLarge,
     UnsupportedFormat,
@@ -38,10 +40,12 @@ pub enum ErrorCode {
     VoiceLimitReached,
     DocumentLimitReached,
     PromptLimitReached,
+    PasskeyLimitReached,
     RateLimited,
     InternalError,
     ProviderFailed,
     CapabilityUnavailable,
+    MailUnavailable,
     Overloaded,
 }
 
@@ -54,17 +58,18 @@ impl From<ErrorCode> for StatusCode {
             Forbidden => Self::FORBIDDEN,
             NotFound => Self::NOT_FOUND,
             MethodNotAllowed => Self::METHOD_NOT_ALLOWED,
-            Conflict | SeatLimitReached | DuplicateReport => Self::CONFLICT,
+            Conflict | SeatLimitReached | AlreadyInvited | AlreadyInTeam | DuplicateReport => {
+                Self::CONFLICT
+            }
             FileTooLarge => Self::PAYLOAD_TOO_LARGE,
             UnsupportedFormat => Self::UNSUPPORTED_MEDIA_TYPE,
             ValidationFailed | ContentBlocked | NoSpeech | AudioTooShort | AudioTooLong
-            | InvalidReceipt | VoiceLimitReached | DocumentLimitReached | PromptLimitReached => {
-                Self::UNPROCESSABLE_ENTITY
-            }
+            | InvalidReceipt | VoiceLimitReached | DocumentLimitReached | PromptLimitReached
+            | PasskeyLimitReached => Self::UNPROCESSABLE_ENTITY,
             RateLimited => Self::TOO_MANY_REQUESTS,
             InternalError => Self::INTERNAL_SERVER_ERROR,
             ProviderFailed => Self::BAD_GATEWAY,
-            CapabilityUnavailable | Overloaded => Self::SERVICE_UNAVAILABLE,
+            CapabilityUnavailable | MailUnavailable | Overloaded => Self::SERVICE_UNAVAILABLE,
         }
     }
 }
