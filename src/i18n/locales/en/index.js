@@ -1,0 +1,17 @@
+export { default as account } from './account.json';
+export { default as camera } from './camera.json';
+export { default as chat } from './chat.json';
+export { default as chats } from './chats.json';
+export { default as common } from './common.json';
+export { default as documents } from './documents.json';
+export { default as errors } from './errors.json';
+export { default as gallery } from './gallery.json';
+export { default as home } from './home.json';
+export { default as plans } from './plans.json';
+export { default as prompts } from './prompts.json';
+export { default as reports } from './reports.json';
+export { default as settings } from './settings.json';
+export { default as signIn } from './signIn.json';
+export { default as studio } from './studio.json';
+export { default as team } from './team.json';
+export { default as voice } from './voice.json';
