@@ -3,8 +3,8 @@
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::{
-    accounts, auth, catalog, chat, creations, credits, documents, health, http, media_files,
-    rate_limits, reports, state::AppState, teams, voices,
+    accounts, auth, catalog, chat, creations, documents, health, http, media_files, rate_limits,
+    reports, state::AppState, teams, voices,
 };
 
 /// Serves until `state.shutdown` is cancelled, then waits for requests and tracked tasks.
@@ -46,9 +46,9 @@ fn start_workers(state: &AppState) {
     auth::start_workers(state);
     chat::start_workers(state);
     creations::start_workers(state);
-    credits::start_workers(state);
     documents::start_workers(state);
     media_files::start_workers(state);
     rate_limits::start_workers(state);
+    teams::start_workers(state);
     voices::start_workers(state);
 }

@@ -16,6 +16,7 @@ pub mod documents;
 pub mod health;
 pub mod http;
 pub mod jobs;
+pub mod jwt;
 pub mod language;
 pub mod locale;
 pub mod mail;

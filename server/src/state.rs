@@ -7,7 +7,7 @@ use sqlx::PgPool;
 use tokio_util::{sync::CancellationToken, task::TaskTracker};
 
 use crate::{
-    auth::Authenticator, catalog::Catalog, chat::ChatRuntime, documents::DocumentRuntime,
+    accounts::ReceiptVerifier, auth::Authenticator, chat::ChatRuntime, documents::DocumentRuntime,
     jobs::JobQueue, mail::Mailer, media::MediaStore, providers::Providers, settings::Settings,
     voices::StockVoices,
 };
@@ -22,7 +22,7 @@ pub struct Services {
     pub media: MediaStore,
     pub jobs: JobQueue,
     pub mailer: Mailer,
-    pub catalog: Catalog,
+    pub receipt_verifier: ReceiptVerifier,
     pub authenticator: Authenticator,
     pub chat: ChatRuntime,
     pub documents: DocumentRuntime,
@@ -41,7 +41,7 @@ impl AppState {
             media: MediaStore::new(&settings.media, &settings.transport_policy)?,
             jobs: JobQueue::default(),
             mailer: Mailer::new(&settings.mail, &settings.transport_policy)?,
-            catalog: Catalog::new(&settings, &providers)?,
+            receipt_verifier: ReceiptVerifier::new(&settings.billing)?,
             authenticator: Authenticator::new(&settings.auth)?,
             chat: ChatRuntime::new(&settings.chat)?,
             documents: DocumentRuntime::new(&settings.documents)?,

@@ -1,10 +1,31 @@
-//! Account preferences, entitlements, export and erasure.
+//! The account: preferences, entitlement, credit history, export and deletion.
 
-#[derive(clap::Args)]
-pub struct BillingSettings {}
+mod account;
+mod entitlement;
+mod export;
+mod export_archive;
+mod handlers;
+mod preferences;
+mod queries;
 
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    utoipa_axum::router::OpenApiRouter::new()
+use utoipa_axum::{router::OpenApiRouter, routes};
+
+use crate::state::AppState;
+pub use account::{Account, find_or_create_account, load_account, lock_account_exclusively};
+pub use entitlement::{BillingSettings, ReceiptVerifier};
+pub use export_archive::ExportArchive;
+pub use preferences::{Preferences, ReplyLanguagePreference};
+pub use queries::{clear_default_voice, find_language, lock_account};
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(
+            handlers::get_account,
+            preferences::update_preferences
+        ))
+        .routes(routes!(entitlement::submit_entitlement))
+        .routes(routes!(export::export_account))
+        .routes(routes!(handlers::list_ledger_entries))
 }
 
-pub fn start_workers(_state: &crate::state::AppState) {}
+pub fn start_workers(_state: &AppState) {}

@@ -1,0 +1,49 @@
+use async_zip::{Compression, DeflateOption, ZipEntryBuilder, tokio::write::ZipFileWriter};
+use chrono::Utc;
+use futures::{AsyncWriteExt, TryStreamExt};
+use serde::Serialize;
+use tokio::io::DuplexStream;
+
+use crate::state::AppState;
+
+/// `S_IFREG` and `rw-r--r--`. Without a mode, `unzip` creates unreadable files.
+const REGULAR_FILE_MODE: u16 = 0o100_644;
+
+/// The ZIP archive that each feature writes its part of an export to. Build every `path` from
+/// ids, never from user text.
+pub struct ExportArchive {
+    state: AppState,
+    writer: ZipFileWriter<DuplexStream>,
+}
+
+impl ExportArchive {
+    pub(super) fn new(state: AppState, output: DuplexStream) -> Self {
+        Self {
+            state,
+            writer: ZipFileWriter::with_tokio(output),
+        }
+    }
+
+    pub async fn write_json(&mut self, path: &str, value: &impl Serialize) -> anyhow::Result<()> {
+        self.write_text(path, &serde_json::to_string_pretty(value)?)
+            .await
+    }
+
+    pub async fn write_text(&mut self, path: &str, text: &str) -> anyhow::Result<()> {
+        Ok(self
+            .writer
+            .write_entry_whole(build_entry(path), text.as_bytes())
+            .await?)
+    }
+
+    pub(super) async fn finish(self) -> anyhow::Result<()> {
+        self.writer.close().await?;
+        Ok(())
+    }
+}
+
+fn build_entry(path: &str) -> ZipEntryBuilder {
+    ZipEntryBuilder::new(path.into(), Compression::Deflate)
+        .last_modification_date(Utc::now().into())
+        .unix_permissions(REGULAR_FILE_MODE)
+}

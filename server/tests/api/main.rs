@@ -1,0 +1,4 @@
+//! API tests. Each runs the real server over TLS against its own PostgreSQL database.
+
+mod auth;
+mod support;
