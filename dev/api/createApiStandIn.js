@@ -22,13 +22,13 @@ const { createVoiceRouter } = require('./routes/voices');
  * Returns the app's routes over in-memory state, for screen tests and for work
  * without Rust or PostgreSQL. It enforces only the rules that screens react to.
  */
-function createApiStandIn({ providers, mailbox, receipts, hasFfmpeg = true }) {
+function createApiStandIn({ providers, mailbox, receipts }) {
   const catalog = {
     ...structuredClone(catalogData),
     capabilities: {
       vision: true,
       image: true,
-      video: hasFfmpeg,
+      video: true,
       speech: true,
       transcription: true,
       cloning: true,

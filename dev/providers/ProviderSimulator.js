@@ -30,14 +30,10 @@ function getOutcome(behavior) {
  */
 class ProviderSimulator {
   transcript = DEFAULT_TRANSCRIPT;
-  #isPaced;
+  /** While false, only requests that are set to `slow` take any time. */
+  isPaced = false;
   #switches = new Map();
   #switchEvents = new EventEmitter().setMaxListeners(0);
-
-  /** Without `isPaced`, only requests set to `slow` take any time. */
-  constructor({ isPaced = false } = {}) {
-    this.#isPaced = isPaced;
-  }
 
   /**
    * Applies `behavior` to the next `count` requests of `capability`. A `paused`
@@ -115,7 +111,7 @@ class ProviderSimulator {
   async #delay(behavior, durationMs) {
     if (behavior === 'slow') {
       await sleep(durationMs * SLOW_FACTOR);
-    } else if (this.#isPaced) {
+    } else if (this.isPaced) {
       await sleep(durationMs);
     }
   }

@@ -26,7 +26,8 @@ function createProviderApp(providers) {
     .use('/video/v1', createVideoRouter(providers))
     .use('/speech/v1', createSpeechRouter(providers))
     .use('/transcription/v1', createTranscriptionRouter(providers))
-    .use('/cloning/v1', createCloningRouter(providers));
+    .use('/cloning/v1', createCloningRouter(providers))
+    .use('/cloning/v1', createSpeechRouter(providers));
 }
 
 module.exports = { createProviderApp };

@@ -27,10 +27,14 @@ function computeSample(timeSeconds) {
  * Returns a WAV melody that stands in for speech. Its notes are separated by
  * pauses because the server treats audio of constant loudness as no speech.
  */
-function renderSpeech(durationSeconds) {
-  const samples = new Int16Array(Math.round(durationSeconds * SAMPLE_RATE)).map(
-    (_sample, sampleIndex) => computeSample(sampleIndex / SAMPLE_RATE),
+function renderSpeech(durationSeconds, { trailingSilenceSeconds = 0 } = {}) {
+  const speechSampleCount = Math.round(durationSeconds * SAMPLE_RATE);
+  const samples = new Int16Array(
+    speechSampleCount + trailingSilenceSeconds * SAMPLE_RATE,
   );
+  for (let sampleIndex = 0; sampleIndex < speechSampleCount; sampleIndex++) {
+    samples[sampleIndex] = computeSample(sampleIndex / SAMPLE_RATE);
+  }
   const waveFile = new WaveFile();
   waveFile.fromScratch(1, SAMPLE_RATE, '16', samples);
   return Buffer.from(waveFile.toBuffer());

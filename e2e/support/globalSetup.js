@@ -1,0 +1,20 @@
+import { prepareDatabase } from '../../dev/stack/database';
+import { buildPreview } from '../../dev/stack/preview';
+import { buildServer } from '../../dev/stack/server';
+import {
+  createTemporaryDirectory,
+  removeDirectory,
+} from '../../dev/support/temporaryDirectory';
+import { writeMicrophoneAudio } from './microphone';
+
+/** Builds the server and the preview once, and passes their paths to the workers. */
+export default async function buildSharedArtifacts() {
+  await prepareDatabase();
+  await writeMicrophoneAudio();
+  process.env.KHAYAL_SERVER_BINARY = await buildServer();
+
+  const buildDirectory = await createTemporaryDirectory();
+  await buildPreview(buildDirectory);
+  process.env.KHAYAL_PREVIEW_BUILD_DIRECTORY = buildDirectory;
+  return () => removeDirectory(buildDirectory);
+}
