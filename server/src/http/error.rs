@@ -133,6 +133,11 @@ impl ApiError {
         Self::new(ErrorCode::ValidationFailed, message)
     }
 
+    pub fn capability_unavailable(capability_name: &str) -> Self {
+        let message = format!("{capability_name} is not configured");
+        Self::new(ErrorCode::CapabilityUnavailable, message)
+    }
+
     pub fn rate_limited(limit: u64, retry_after: Duration) -> Self {
         let message = format!("rate limit of {limit} exceeded");
         let body = ErrorBody {

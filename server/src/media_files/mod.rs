@@ -4,6 +4,7 @@
 //! tracks. They never delete one: a file without references expires, and a sweep removes it.
 
 mod delivery;
+mod handlers;
 mod queries;
 
 use std::time::Duration;
@@ -11,7 +12,7 @@ use std::time::Duration;
 use anyhow::Context;
 use bytes::Bytes;
 use futures::{StreamExt, stream};
-use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 pub use delivery::{FileContent, serve_file};
@@ -30,7 +31,7 @@ const SWEEP_CONCURRENCY: usize = 4;
 const DELETION_RETRY_DELAY: Duration = Duration::from_secs(30);
 
 pub fn build_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
+    OpenApiRouter::new().routes(routes!(handlers::get_media_file))
 }
 
 pub fn start_workers(state: &AppState) {
