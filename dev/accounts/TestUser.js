@@ -1,9 +1,10 @@
 const { randomUUID } = require('node:crypto');
-const { createParser } = require('eventsource-parser');
 
 const { readSampleDocument } = require('../fixtures/sampleDocument');
 const { renderImage } = require('../providers/content/images');
 const { renderSpeech } = require('../providers/content/speech');
+const { buildUploadForm } = require('../support/buildUploadForm');
+const { parseEventStream } = require('../support/parseEventStream');
 const { waitUntil } = require('../support/waitUntil');
 
 const CLONE_SAMPLE_SECONDS = 45;
@@ -25,12 +26,6 @@ const DEFAULT_CREATIONS = {
   },
 };
 
-function parseLastEvent(eventStream) {
-  const events = [];
-  createParser({ onEvent: event => events.push(event) }).feed(eventStream);
-  return JSON.parse(events.at(-1).data);
-}
-
 /** A signed-in account that creates content through the public API only. */
 class TestUser {
   #client;
@@ -51,11 +46,8 @@ class TestUser {
     return this.#client.request({ method, url, data, headers });
   }
 
-  uploadFile(url, content, fields = {}) {
-    const form = new FormData();
-    Object.entries(fields).forEach(([name, value]) => form.append(name, value));
-    form.append('file', new Blob([content]));
-    return this.request('POST', url, form);
+  uploadFile(url, content, fields) {
+    return this.request('POST', url, buildUploadForm(content, fields));
   }
 
   getAccount() {
@@ -74,7 +66,7 @@ class TestUser {
       `/conversations/${conversationId}/messages`,
       { text, attachmentId },
     );
-    return parseLastEvent(eventStream).message;
+    return JSON.parse(parseEventStream(eventStream).at(-1).data).message;
   }
 
   /** Lowers the balance by `creditCount` and leaves no conversation behind. */
