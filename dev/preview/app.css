@@ -88,3 +88,8 @@ video {
 .video-contain {
   object-fit: contain;
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

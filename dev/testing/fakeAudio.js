@@ -63,8 +63,8 @@ export function createFakeAudioPlayer() {
     },
 
     getPlayingUri: () => playback?.uri ?? null,
-    emitPlaybackProgress: progress =>
-      act(async () => playback.onProgress(progress)),
+    emitPlaybackProgress: positionSeconds =>
+      act(async () => playback.onProgress(positionSeconds)),
     finishPlayback: () => act(async () => settlePlayback('ended')),
   };
 }

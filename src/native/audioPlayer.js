@@ -57,11 +57,8 @@ export function createAudioPlayer(enqueue) {
       activePlayback = playback;
 
       // iOS detects an interruption only while this listener is registered.
-      sound.addPlayBackListener(({ currentPosition, duration }) =>
-        onProgress?.({
-          positionSeconds: currentPosition / 1000,
-          durationSeconds: duration / 1000,
-        }),
+      sound.addPlayBackListener(({ currentPosition }) =>
+        onProgress?.(currentPosition / 1000),
       );
       sound.addPlaybackEndListener(() => {
         setTimeout(

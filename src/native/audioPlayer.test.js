@@ -46,10 +46,7 @@ test('reports progress in seconds', () => {
 
   sound.listeners.playBack({ currentPosition: 1500, duration: 7000 });
 
-  expect(onProgress).toHaveBeenCalledWith({
-    positionSeconds: 1.5,
-    durationSeconds: 7,
-  });
+  expect(onProgress).toHaveBeenCalledWith(1.5);
 });
 
 test('seeks in milliseconds', async () => {

@@ -43,7 +43,7 @@
  * Plays one clip at a time: `play` stops the previous clip.
  *
  * @typedef {object} AudioPlayerService
- * @property {(clip: { uri: string, onProgress?(progress: { positionSeconds: number, durationSeconds: number }): void }) => Promise<'ended' | 'stopped'>} play
+ * @property {(clip: { uri: string, onProgress?(positionSeconds: number): void }) => Promise<'ended' | 'stopped'>} play
  *   Settles when playback is over. Rejects with `playback_failed`.
  * @property {() => Promise<void>} pause
  * @property {() => Promise<void>} resume

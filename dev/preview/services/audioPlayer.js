@@ -25,10 +25,7 @@ export function createAudioPlayer() {
       const audio = new Audio(uri);
       audio.ontimeupdate = () => {
         if (playback?.audio === audio) {
-          onProgress?.({
-            positionSeconds: audio.currentTime,
-            durationSeconds: audio.duration,
-          });
+          onProgress?.(audio.currentTime);
         }
       };
       audio.onended = () => resolve('ended');
