@@ -1,9 +1,17 @@
 //! Detection, normalization and segmentation of Urdu and English text.
 
 mod consonant_skeleton;
+mod detection;
+mod markdown;
 mod normalization;
+mod requests;
+mod sentences;
 mod tokenization;
 
 pub use consonant_skeleton::build_consonant_skeleton;
+pub use detection::{ReplyLanguage, detect_language, has_unsupported_script};
+pub use markdown::strip_markdown;
 pub use normalization::normalize_text;
+pub use requests::detect_requested_language;
+pub use sentences::{SentenceSplitter, split_into_segments, truncate_text};
 pub use tokenization::{is_arabic_script_letter, split_words, stem_word};

@@ -14,6 +14,7 @@ use tokio::task::JoinHandle;
 use uuid::Uuid;
 
 use super::{Plan, TestClient, mailbox::Mailbox, settings::TestSettings};
+use crate::provider_mock::ProviderMock;
 
 const CAPABILITIES: [&str; 8] = [
     "chat",
@@ -32,6 +33,7 @@ pub struct TestServer {
     pub state: AppState,
     pub address: SocketAddr,
     pub mailbox: Arc<Mailbox>,
+    pub providers: Arc<ProviderMock>,
     pub settings: TestSettings,
     directory: Arc<TempDir>,
     task: Option<JoinHandle<anyhow::Result<()>>>,
@@ -48,10 +50,19 @@ pub async fn start_test_server_with(
 ) -> TestServer {
     let directory = Arc::new(TempDir::new().unwrap());
     let mailbox = Arc::new(Mailbox::start().await);
+    let providers = Arc::new(ProviderMock::start().await);
 
     let mut settings = TestSettings::new(directory.path());
     settings.set_value("DATABASE_URL", pool.connect_options().to_url_lossy());
     settings.set_value("SMTP_URL", format!("smtp://{}", mailbox.address));
+    for capability in CAPABILITIES {
+        let prefix = capability.to_uppercase();
+        settings.set_value(
+            &format!("{prefix}_BASE_URL"),
+            providers.get_base_url(capability),
+        );
+        settings.set_value(&format!("{prefix}_MODEL"), format!("{capability}-model"));
+    }
     settings.apply_overrides(overrides);
 
     let (state, address, task) = spawn_server(&settings, &pool).await;
@@ -60,6 +71,7 @@ pub async fn start_test_server_with(
         state,
         address,
         mailbox,
+        providers,
         settings,
         directory,
         task: Some(task),
@@ -93,6 +105,7 @@ impl TestServer {
             state,
             address,
             mailbox: self.mailbox.clone(),
+            providers: self.providers.clone(),
             settings: self.settings.clone(),
             directory: self.directory.clone(),
             task: Some(task),
