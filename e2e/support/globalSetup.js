@@ -1,6 +1,7 @@
 import { prepareDatabase } from '../../dev/stack/database';
 import { buildPreview } from '../../dev/stack/preview';
 import { buildServer } from '../../dev/stack/server';
+import { startServiceGroup } from '../../dev/stack/startServiceGroup';
 import {
   createTemporaryDirectory,
   removeDirectory,
@@ -13,8 +14,11 @@ export default async function buildSharedArtifacts() {
   await writeMicrophoneAudio();
   process.env.KHAYAL_SERVER_BINARY = await buildServer();
 
-  const buildDirectory = await createTemporaryDirectory();
-  await buildPreview(buildDirectory);
-  process.env.KHAYAL_PREVIEW_BUILD_DIRECTORY = buildDirectory;
-  return () => removeDirectory(buildDirectory);
+  const { stop: removeArtifacts } = await startServiceGroup(async services => {
+    const buildDirectory = await createTemporaryDirectory();
+    services.add({ stop: () => removeDirectory(buildDirectory) });
+    await buildPreview(buildDirectory);
+    process.env.KHAYAL_PREVIEW_BUILD_DIRECTORY = buildDirectory;
+  });
+  return removeArtifacts;
 }
