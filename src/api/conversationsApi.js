@@ -3,7 +3,6 @@ import {
   rewriteQueryData,
   runOnSuccess,
   undoOnFailure,
-  writeQueryData,
 } from './baseApi';
 import { initializeMessages } from './messagesApi';
 import {
@@ -18,15 +17,17 @@ const SEARCH_RESULTS_TAG = { type: 'Conversation', id: 'SEARCH_RESULTS' };
 
 const conversationsApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    /** The argument is the search text; `''` lists every conversation. */
     getConversations: build.infiniteQuery({
+      ...buildCursorQuery(() => ({ url: paths.conversations })),
+      providesTags: ['Conversation'],
+    }),
+    searchConversations: build.infiniteQuery({
       ...buildCursorQuery(query => ({
         url: paths.conversations,
-        params: { query: query || undefined },
+        params: { query },
       })),
-      providesTags: (data, error, query) => [
-        query ? SEARCH_RESULTS_TAG : 'Conversation',
-      ],
+      providesTags: [SEARCH_RESULTS_TAG],
+      keepUnusedDataFor: 0,
     }),
     getConversation: build.query({
       query: paths.conversation,
@@ -78,6 +79,7 @@ export const {
   useDeleteConversationMutation,
   useGetConversationQuery,
   useGetConversationsInfiniteQuery,
+  useSearchConversationsInfiniteQuery,
   useUpdateConversationMutation,
 } = conversationsApi;
 
@@ -103,7 +105,7 @@ export const refreshConversation = id => async dispatch => {
     return undefined;
   }
   dispatch(
-    rewriteQueryData('getConversations', '', draft =>
+    rewriteQueryData('getConversations', undefined, draft =>
       repositionConversation(draft, conversation),
     ),
   );
@@ -112,12 +114,15 @@ export const refreshConversation = id => async dispatch => {
 };
 
 /** Thunk that applies `recipe` to the list and to every cached search. */
-const patchLists = recipe => (dispatch, getState) =>
-  baseApi.util
-    .selectCachedArgsForQuery(getState(), 'getConversations')
-    .map(query =>
-      dispatch(baseApi.util.updateQueryData('getConversations', query, recipe)),
-    );
+const patchLists = recipe => (dispatch, getState) => {
+  const { selectCachedArgsForQuery, updateQueryData } = baseApi.util;
+  return [
+    dispatch(updateQueryData('getConversations', undefined, recipe)),
+    ...selectCachedArgsForQuery(getState(), 'searchConversations').map(query =>
+      dispatch(updateQueryData('searchConversations', query, recipe)),
+    ),
+  ];
+};
 
 function applyChanges(draft, changes) {
   const conversation = findPageItem(draft, changes.id);

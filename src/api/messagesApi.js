@@ -1,4 +1,4 @@
-import { isUsableReply } from '../utils/messages';
+import { isEarlierAttempt, isUsableReply } from '../utils/messages';
 import { baseApi, rewriteQueryData, writeQueryData } from './baseApi';
 import {
   buildCursorQuery,
@@ -58,20 +58,19 @@ export const cacheReply = reply =>
 export const removeCachedMessage = ({ conversationId, id }) =>
   rewriteMessages(conversationId, draft => removePageItem(draft, id));
 
+/** A refetch requests every cached page, so a chat that is closed keeps only its newest. */
+export const dropOlderMessages = conversationId =>
+  baseApi.util.updateQueryData('getMessages', conversationId, draft => {
+    draft.pages.splice(1);
+    draft.pageParams.splice(1);
+  });
+
 const rewriteMessages = (id, recipe) => dispatch => {
   const isCached = dispatch(rewriteQueryData('getMessages', id, recipe));
   if (!isCached) {
     dispatch(baseApi.util.invalidateTags([{ type: 'Message', id }]));
   }
 };
-
-function isEarlierAttempt(message, reply) {
-  return (
-    message.turnNumber === reply.turnNumber &&
-    message.id !== reply.id &&
-    message.id !== reply.promptId
-  );
-}
 
 function upsertMessage(draft, message) {
   upsertPageItem(

@@ -11,6 +11,7 @@ import { endSession } from './sessionSlice';
  * @property {import('../services/serviceTypes').LocalFile} [photo]
  * @property {string} [attachmentId] Set once `photo` is uploaded.
  * @property {'sending' | 'failed'} status
+ * @property {{ code: string }} [error] Why the last attempt failed.
  * @property {string} createdAt
  */
 

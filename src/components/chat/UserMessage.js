@@ -1,0 +1,27 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useChatActions } from './ChatActionsContext';
+import { MessageBubble } from './MessageBubble';
+import { useTextMenuItems } from './useTextMenuItems';
+
+export const UserMessage = memo(({ message }) => {
+  const { t } = useTranslation('chat');
+  const { isBusy, lastTurnNumber, startEditing } = useChatActions();
+  const { copyItem, selectItem } = useTextMenuItems(() => message.text);
+  const isEditable = !isBusy && message.turnNumber === lastTurnNumber;
+
+  const editItem = isEditable && {
+    label: t('common:edit'),
+    icon: Pencil,
+    onPress: () => startEditing(message),
+  };
+
+  return (
+    <MessageBubble
+      text={message.text}
+      attachmentUrl={message.attachmentUrl}
+      menuItems={[copyItem, selectItem, editItem].filter(Boolean)}
+    />
+  );
+});

@@ -1,0 +1,72 @@
+import { detectScript } from '../script';
+import { lexMarkdown } from './lexer';
+import { getProseText } from './plainText';
+
+/**
+ * @typedef {object} Block
+ * @property {object} token A marked block token. Each item of a top-level list
+ *   is a block, so that a long list is not lexed again on every delta.
+ * @property {'urdu' | 'latin'} script For a list item, that of most items so far.
+ * @property {number} [itemNumber] Set for the items of an ordered list.
+ * @property {number} [urduItemLead] Urdu items minus Latin items so far.
+ * @property {boolean} [continuesList]
+ */
+
+/**
+ * Splits `source` into blocks. `previousBlock` is the block before `source`,
+ * whose list the first block may continue.
+ * @returns {Block[]}
+ */
+export function lexBlocks(source, previousBlock) {
+  const blocks = [];
+  const getLastBlock = () => blocks.at(-1) ?? previousBlock;
+
+  for (const token of lexMarkdown(source)) {
+    if (token.type === 'list') {
+      token.items.forEach(item =>
+        blocks.push(buildListItemBlock(item, token, getLastBlock())),
+      );
+    } else if (token.type !== 'space') {
+      blocks.push({ token, script: detectBlockScript(token, getLastBlock()) });
+    }
+  }
+  return blocks;
+}
+
+/**
+ * Returns the script that sets the direction of each block. All items of a list
+ * share the script of its last item, which is `trailingListScript` for a list
+ * that continues after `blocks`.
+ */
+export function resolveBlockScripts(blocks, trailingListScript) {
+  const scripts = [];
+  let listScript = trailingListScript;
+  for (let index = blocks.length - 1; index >= 0; index -= 1) {
+    scripts[index] = listScript ?? blocks[index].script;
+    listScript = blocks[index].continuesList ? scripts[index] : undefined;
+  }
+  return scripts;
+}
+
+function detectBlockScript(token, previousBlock) {
+  return detectScript(getProseText([token]), previousBlock?.script);
+}
+
+function buildListItemBlock(item, list, previousBlock) {
+  const continuesList =
+    previousBlock?.token.type === 'list_item' &&
+    (previousBlock.itemNumber !== undefined) === list.ordered;
+  const previousItem = continuesList
+    ? previousBlock
+    : { itemNumber: list.start - 1, urduItemLead: 0 };
+  const isUrdu = detectBlockScript(item, previousBlock) === 'urdu';
+  const urduItemLead = previousItem.urduItemLead + (isUrdu ? 1 : -1);
+
+  return {
+    token: item,
+    script: urduItemLead >= 0 ? 'urdu' : 'latin',
+    itemNumber: list.ordered ? previousItem.itemNumber + 1 : undefined,
+    urduItemLead,
+    continuesList,
+  };
+}

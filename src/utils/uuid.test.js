@@ -1,0 +1,7 @@
+import { generateUuid } from './uuid';
+
+test('generates a version 4 UUID', () => {
+  expect(generateUuid()).toMatch(
+    /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/,
+  );
+});
