@@ -14,14 +14,13 @@ const TOKEN_STORAGE_KEY = 'khayal.token';
 
 /** Each worker has its own server, database and stand-ins. */
 const serverTest = baseTest.extend({
-  serverSettings: [{}, { scope: 'worker', option: true }],
+  serverBinaryPath: [process.env.KHAYAL_SERVER_BINARY, { scope: 'worker' }],
 
   stack: [
-    async ({ serverSettings }, provide) => {
+    async ({ serverBinaryPath }, provide) => {
       const logEntries = [];
       const stack = await startTestStack({
-        binaryPath: process.env.KHAYAL_SERVER_BINARY,
-        settings: serverSettings,
+        binaryPath: serverBinaryPath,
         onLogEntry: logEntry => logEntries.push(logEntry),
         preview: { buildDirectory: process.env.KHAYAL_PREVIEW_BUILD_DIRECTORY },
       });
