@@ -1,6 +1,7 @@
 import { createTransform, persistReducer } from 'redux-persist';
 import * as v from 'valibot';
 import { baseApi } from '../api/baseApi';
+import { billingSlice } from './billingSlice';
 import { draftsSlice } from './draftsSlice';
 import { pickOfflineQueries } from './offlineQueries';
 import { outboxSlice } from './outboxSlice';
@@ -39,6 +40,17 @@ export function buildPersistedReducers(storage) {
       schema: v.object({
         language: v.nullable(v.picklist(['en', 'ur'])),
         themeMode: v.picklist(['system', 'light', 'dark']),
+      }),
+    }),
+    billing: persistSlice(billingSlice, {
+      version: 1,
+      schema: v.object({
+        pendingPurchase: v.nullable(
+          v.object({
+            entitlement: v.object({ plan: v.string(), receipt: v.string() }),
+          }),
+        ),
+        renewalDueAt: v.nullable(v.string()),
       }),
     }),
     drafts: persistSlice(draftsSlice, {

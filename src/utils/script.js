@@ -107,3 +107,8 @@ export function splitScriptRuns(text, paragraphScript) {
   }
   return runs;
 }
+
+/** Text that is copied from a right-to-left message often includes invisible marks. */
+export function removeDirectionMarks(text) {
+  return text.replace(/[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g, '');
+}

@@ -1,6 +1,12 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, useId } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import { useOverlayStack } from '../../context/OverlayContext';
 
@@ -24,7 +30,7 @@ export const Overlay = ({ isOpen = true, onClose, children }) => {
   }, [isOpen, overlayId, registerOverlay]);
 
   useEffect(() => {
-    if (!isTop) {
+    if (!isTop || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener(

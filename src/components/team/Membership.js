@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRemoveMemberMutation } from '../../api/teamApi';
+import { useNotices } from '../../context/NoticeContext';
+import { Avatar } from '../common/Avatar';
+import { Badge } from '../common/Badge';
+import { Button } from '../common/Button';
+import { ConfirmationSheet } from '../common/ConfirmationSheet';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+
+/** A member's read-only view. The server lists only their own row in `team.members`. */
+export const Membership = ({ team }) => {
+  const { t } = useTranslation('team');
+  const navigation = useNavigation();
+  const { showToast, showErrorToast } = useNotices();
+  const [removeMember, { isLoading }] = useRemoveMemberMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [member] = team.members;
+
+  const leaveTeam = async () => {
+    const { error } = await removeMember(member.userId);
+    setIsConfirming(false);
+    if (error) {
+      showErrorToast(error);
+    } else {
+      showToast(t('leave.done'));
+      navigation.goBack();
+    }
+  };
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          leading={<Avatar email={team.ownerEmail} tint="chat" />}
+          title={team.ownerEmail}
+          titleLineCount={1}
+          subtitle={t('teamOwner')}
+        />
+        <ListRow
+          leading={<Avatar email={member.email} tint="voice" />}
+          title={member.email}
+          titleLineCount={1}
+          subtitle={t('creditsUsed', { count: member.creditsUsed })}
+          trailing={<Badge label={t('you')} />}
+        />
+      </ListGroup>
+      <Button
+        label={t('leave.label')}
+        variant="dangerOutline"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmationSheet
+        isVisible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        icon={UserMinus}
+        title={t('leave.title')}
+        description={t('leave.description')}
+        confirmLabel={t('leave.label')}
+        isLoading={isLoading}
+        onConfirm={leaveTeam}
+      />
+    </>
+  );
+};

@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+
+const MILLISECONDS_PER_SECOND = 1000;
+
+/** Counts down from `durationSeconds` against the clock, because timers pause in the background. */
+export function useCountdown(durationSeconds) {
+  const [startTime, setStartTime] = useState(Date.now);
+  const [elapsedSeconds, setElapsedSeconds] = useState(0);
+  const remainingSeconds = Math.max(durationSeconds - elapsedSeconds, 0);
+  const isRunning = remainingSeconds > 0;
+
+  useEffect(() => {
+    if (!isRunning) {
+      return undefined;
+    }
+    const timer = setInterval(() => {
+      setElapsedSeconds(
+        Math.round((Date.now() - startTime) / MILLISECONDS_PER_SECOND),
+      );
+    }, MILLISECONDS_PER_SECOND);
+    return () => clearInterval(timer);
+  }, [isRunning, startTime]);
+
+  const restartCountdown = () => {
+    setStartTime(Date.now());
+    setElapsedSeconds(0);
+  };
+
+  return { remainingSeconds, restartCountdown };
+}
