@@ -3,10 +3,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 
 import { OverlayHost } from '../components/common/OverlayHost';
+import { CreationTracker } from '../components/creations/CreationTracker';
 import { PurchaseSync } from '../components/plans/PurchaseSync';
 import { UpgradeSheet } from '../components/plans/UpgradeSheet';
 import { ContextMenuProvider } from '../context/ContextMenuContext';
 import { OverlayProvider } from '../context/OverlayContext';
+import { ReportSheetProvider } from '../context/ReportSheetContext';
 import CodeEntryScreen from '../screens/SignIn/CodeEntryScreen';
 import WelcomeScreen from '../screens/SignIn/WelcomeScreen';
 import { selectIsSignedIn } from '../store/sessionSlice';
@@ -38,11 +40,14 @@ const ScreenStack = ({ screens }) => {
 const SignedInApp = () => (
   <OverlayProvider>
     <ContextMenuProvider>
-      <OverlayHost>
-        <ScreenStack screens={SIGNED_IN_SCREENS} />
-      </OverlayHost>
+      <ReportSheetProvider>
+        <OverlayHost>
+          <ScreenStack screens={SIGNED_IN_SCREENS} />
+        </OverlayHost>
+      </ReportSheetProvider>
       <UpgradeSheet />
       <PurchaseSync />
+      <CreationTracker />
     </ContextMenuProvider>
   </OverlayProvider>
 );

@@ -7,6 +7,7 @@ import { pickOfflineQueries } from './offlineQueries';
 import { outboxSlice } from './outboxSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { MAX_STORED_VALUE_BYTES, takeWithinBudget } from './storageBudget';
+import { trackedCreationsSlice } from './trackedCreationsSlice';
 
 const WRITE_INTERVAL_MS = 500;
 
@@ -74,6 +75,10 @@ export function buildPersistedReducers(storage) {
         ),
       }),
       transforms: [transformField('items', limitItems, markAsFailed)],
+    }),
+    trackedCreations: persistSlice(trackedCreationsSlice, {
+      version: 1,
+      schema: v.object({ ids: v.array(v.string()) }),
     }),
     api: persistSlice(baseApi, {
       version: 1,

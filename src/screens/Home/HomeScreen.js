@@ -1,5 +1,6 @@
 import { Screen } from '../../components/common/Screen';
 import { CreditBalanceCard } from '../../components/credits/CreditBalanceCard';
+import { RecentCreations } from '../../components/gallery/RecentCreations';
 import { AskBar } from '../../components/home/AskBar';
 import { FeatureGrid } from '../../components/home/FeatureGrid';
 import { HomeHeader } from '../../components/home/HomeHeader';
@@ -22,6 +23,7 @@ const HomeScreen = () => {
       <CreditBalanceCard {...accountPlan} />
       <AskBar />
       <FeatureGrid isVideoLocked={plan?.includesVideo === false} />
+      <RecentCreations />
     </Screen>
   );
 };
