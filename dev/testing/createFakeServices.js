@@ -1,5 +1,6 @@
 import { File } from 'node:buffer';
 import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { ServiceError } from '../../src/services/ServiceError';
 import { SAMPLE_PLANS } from '../FakeBilling';
@@ -120,6 +121,7 @@ export function createFakeServices({
   ...serviceOverrides
 } = {}) {
   const state = { isOnline: true, permissionStatuses: {} };
+  const appStateEmitter = createEmitter();
   const networkEmitter = createEmitter();
   const notificationEmitter = createEmitter();
   const { files, createFile } = createFakeFiles();
@@ -192,6 +194,11 @@ export function createFakeServices({
     ...serviceOverrides,
   };
 
+  // React Native's Jest preset mocks `AppState` without emitting events.
+  AppState.addEventListener.mockImplementation((type, listener) => ({
+    remove: appStateEmitter.subscribe(listener),
+  }));
+
   const device = {
     ...recorderControls,
     ...playerControls,
@@ -199,6 +206,7 @@ export function createFakeServices({
     video,
     createFile,
     pressNotification: notificationEmitter.emit,
+    setAppState: appStateEmitter.emit,
     setOnline(isOnline) {
       state.isOnline = isOnline;
       return networkEmitter.emit(isOnline);

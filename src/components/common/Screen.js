@@ -32,6 +32,7 @@ export const Screen = ({
   onBack,
   footer,
   isScrollable = true,
+  scrollViewRef,
   onRefresh,
   contentStyle,
   footerStyle,
@@ -86,6 +87,7 @@ export const Screen = ({
       {isScrollable ? (
         <>
           <KeyboardAwareScrollView
+            ref={scrollViewRef}
             bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             refreshControl={
