@@ -38,7 +38,7 @@ struct ErasureHandler {
 pub async fn delete_account(
     State(state): State<AppState>,
     user: CurrentUser,
-    ValidBody(_): ValidBody<DeletionRequest>,
+    ValidBody(_request): ValidBody<DeletionRequest>,
 ) -> Result<StatusCode, ApiError> {
     let mut transaction = state.pool.begin().await?;
     let email = lock_account_exclusively(&mut transaction, user.id).await?;

@@ -36,6 +36,19 @@ impl ExportArchive {
             .await?)
     }
 
+    /// Copies a file from media storage without holding it in memory.
+    pub async fn write_media(&mut self, path: &str, file_name: &str) -> anyhow::Result<()> {
+        let mut chunks = self.state.media.open_stream(file_name, None).await?;
+        // Media is already compressed. Level 0 is used instead of `Stored`, because streaming ZIP
+        // readers cannot find the end of a stored entry whose size follows its data.
+        let entry = build_entry(path).deflate_option(DeflateOption::Other(0));
+        let mut entry_writer = self.writer.write_entry_stream(entry).await?;
+        while let Some(chunk) = chunks.try_next().await? {
+            entry_writer.write_all(&chunk).await?;
+        }
+        Ok(entry_writer.close().await?)
+    }
+
     pub(super) async fn finish(self) -> anyhow::Result<()> {
         self.writer.close().await?;
         Ok(())

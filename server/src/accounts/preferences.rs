@@ -9,9 +9,9 @@ use crate::{
     catalog::CATALOG,
     http::{ApiError, ErrorBody, ErrorCode, ValidBody},
     locale::Locale,
+    providers::ProviderError,
     rate_limits,
     state::AppState,
-    voices,
 };
 
 #[derive(Clone)]
@@ -79,9 +79,41 @@ pub async fn update_preferences(
     user: CurrentUser,
     ValidBody(changes): ValidBody<PreferenceChanges>,
 ) -> Result<Json<Account>, ApiError> {
+    if let Some(instructions) = changes.get_custom_instructions()
+        && !instructions.is_empty()
+        && instructions != user.preferences.custom_instructions
+    {
+        moderate_instructions(&state, &user, instructions).await?;
+    }
     let mut connection = state.pool.acquire().await?;
     queries::update_preferences(&mut connection, user.id, &changes).await?;
     Ok(Json(load_account(&mut connection, user.id).await?))
+}
+
+async fn moderate_instructions(
+    state: &AppState,
+    user: &CurrentUser,
+    instructions: &str,
+) -> Result<(), ApiError> {
+    user.check_blocked_request_limit()?;
+    match state.providers.moderation.check_text(instructions).await {
+        Ok(()) => Ok(()),
+        Err(ProviderError::Blocked) => {
+            let mut connection = state.pool.acquire().await?;
+            rate_limits::record_blocked_request(&mut connection, user.id).await?;
+            Err(ApiError::new(
+                ErrorCode::ContentBlocked,
+                "moderation flagged customInstructions",
+            ))
+        }
+        Err(error) => {
+            tracing::warn!(%error, "moderation of customInstructions failed");
+            Err(ApiError::new(
+                ErrorCode::ProviderFailed,
+                "moderation failed",
+            ))
+        }
+    }
 }
 
 /// Distinguishes `null`, which becomes `Some(None)`, from an omitted field.

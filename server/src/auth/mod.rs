@@ -62,4 +62,14 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .merge(passkeys::build_router())
 }
 
-pub fn start_workers(_state: &AppState) {}
+pub fn start_workers(state: &AppState) {
+    jobs::start_periodic_task(
+        state,
+        "credential cleanup",
+        CLEANUP_INTERVAL,
+        |state| async move {
+            let mut connection = state.pool.acquire().await?;
+            Ok(queries::delete_expired_credentials(&mut connection).await?)
+        },
+    );
+}

@@ -41,7 +41,7 @@ pub async fn get_catalog(State(state): State<AppState>) -> Json<CatalogResponse>
         costs: &CATALOG.costs,
         limits: &CATALOG.limits,
         capabilities: Capabilities {
-            vision: false,
+            vision: state.providers.vision.is_some(),
             image: false,
             video: false,
             speech: false,

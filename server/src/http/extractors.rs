@@ -9,7 +9,7 @@ use serde::de::DeserializeOwned;
 use serde_json::Value;
 use validator::{Validate, ValidationError};
 
-use super::ApiError;
+use super::{ApiError, ErrorCode};
 
 const PERCENT_ENCODED_NUL: &str = "%00";
 
@@ -81,10 +81,25 @@ pub(super) fn build_nul_error(input_name: &str) -> ApiError {
 }
 
 fn validate_input<T: Validate>(input: T) -> Result<T, ApiError> {
-    input
-        .validate()
-        .map_err(|errors| ApiError::validation_failed(errors.to_string()))?;
-    Ok(input)
+    let Err(errors) = input.validate() else {
+        return Ok(input);
+    };
+    let exceeded_limit = errors
+        .field_errors()
+        .into_values()
+        .flatten()
+        .find_map(find_exceeded_length);
+    Err(match exceeded_limit {
+        Some(limit) => ApiError::with_limit(ErrorCode::ValidationFailed, errors.to_string(), limit),
+        None => ApiError::validation_failed(errors.to_string()),
+    })
+}
+
+/// Returns the `max` of a `length` rule whose text is too long.
+fn find_exceeded_length(error: &ValidationError) -> Option<u64> {
+    let max_length = error.params.get("max")?.as_u64()?;
+    let text = error.params.get("value")?.as_str()?;
+    (text.chars().count() as u64 > max_length).then_some(max_length)
 }
 
 fn contains_nul(value: &Value) -> bool {

@@ -126,7 +126,17 @@ pub async fn reserve_vision_pages(
     Ok(page_count.min(available_count.max(0) as usize))
 }
 
-pub fn start_workers(_state: &AppState) {}
+pub fn start_workers(state: &AppState) {
+    jobs::start_periodic_task(
+        state,
+        "counter cleanup",
+        CLEANUP_INTERVAL,
+        |state| async move {
+            let mut connection = state.pool.acquire().await?;
+            Ok(queries::delete_expired_counters(&mut connection).await?)
+        },
+    );
+}
 
 /// Counters outlive a deleted account, so they do not store its address.
 fn hash_email(email: &EmailAddress) -> String {

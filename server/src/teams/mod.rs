@@ -58,7 +58,17 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(invite_handlers::delete_invite))
 }
 
-pub fn start_workers(_state: &AppState) {}
+pub fn start_workers(state: &AppState) {
+    jobs::start_periodic_task(
+        state,
+        "invite cleanup",
+        CLEANUP_INTERVAL,
+        |state| async move {
+            let mut connection = state.pool.acquire().await?;
+            Ok(invite_queries::delete_expired_invites(&mut connection, None).await?)
+        },
+    );
+}
 
 /// Makes a Business subscriber the owner of a team. They keep a team that they already own, and
 /// leave anyone else's.

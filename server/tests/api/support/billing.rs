@@ -3,7 +3,7 @@
 use chrono::{TimeDelta, Utc};
 use jsonwebtoken::{EncodingKey, Header};
 use khayal_server::{
-    credits::{self, Charge, ChargeReason, IdempotencyKey},
+    credits::{self, Charge, ChargeOutcome, ChargeReason, IdempotencyKey, PaidRequest},
     http::ApiError,
 };
 use serde_json::{Value, json};
@@ -23,6 +23,12 @@ pub fn sign_receipt(claims: &Value, secret: &str) -> String {
 }
 
 impl TestClient {
+    pub async fn assert_balance(&self, expected_plan: Plan, expected_credits: i64) {
+        let account = self.get_json("/account").await;
+        assert_eq!(account["plan"], json!(expected_plan), "{account}");
+        assert_eq!(account["creditBalance"], expected_credits, "{account}");
+    }
+
     pub async fn submit_receipt(&self, claims: &Value) -> TestResponse {
         let receipt = sign_receipt(claims, RECEIPT_SECRET);
         self.put("/account/entitlement", json!({ "receipt": receipt }))
@@ -47,17 +53,30 @@ impl TestServer {
     /// Charges `cost` as a feature would, and returns the job id.
     pub async fn charge_credits(&self, client: &TestClient, cost: i32) -> Result<Uuid, ApiError> {
         let job_id = Uuid::now_v7();
+        let request = IdempotencyKey::new(job_id, "/test").identify_request(&cost);
+        self.charge_request(client, &request, &[job_id], cost)
+            .await?;
+        Ok(job_id)
+    }
+
+    pub async fn charge_request(
+        &self,
+        client: &TestClient,
+        request: &PaidRequest,
+        job_ids: &[Uuid],
+        cost_per_job: i32,
+    ) -> Result<ChargeOutcome, ApiError> {
         let charge = Charge {
             user_id: client.user_id,
-            request: &IdempotencyKey::new(job_id, "/test").identify_request(&cost),
+            request,
             reason: ChargeReason::Chat,
-            job_ids: &[job_id],
-            cost_per_job: cost,
+            job_ids,
+            cost_per_job,
         };
         let mut transaction = self.pool.begin().await?;
-        credits::charge_credits(&mut transaction, charge).await?;
+        let outcome = credits::charge_credits(&mut transaction, charge).await?;
         transaction.commit().await?;
-        Ok(job_id)
+        Ok(outcome)
     }
 
     pub async fn refund_charge(&self, job_id: Uuid) {

@@ -9,6 +9,9 @@ mod settings;
 
 use std::time::Duration;
 
+use chrono::{DateTime, Utc};
+use serde_json::Value;
+
 pub use billing::{build_receipt_claims, sign_receipt};
 pub use client::TestClient;
 pub use khayal_server::catalog::Plan;
@@ -32,4 +35,8 @@ pub async fn wait_until<T>(condition: &str, mut get_value: impl AsyncFnMut() -> 
         );
         tokio::time::sleep(POLL_INTERVAL).await;
     }
+}
+
+pub fn parse_time(value: &Value) -> DateTime<Utc> {
+    value.as_str().unwrap().parse().unwrap()
 }
