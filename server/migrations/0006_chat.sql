@@ -75,6 +75,18 @@ CREATE INDEX messages_search_index ON messages USING gin (search_terms)
 CALL track_media_references('messages', 'attachment_file_name');
 CALL track_media_references('messages', 'audio_file_name');
 
+-- Audio segments are temporary files. They expire at once when their reply is hidden or deleted.
+CREATE FUNCTION expire_audio_segments() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE media_files SET expires_at = now() WHERE name = ANY (OLD.audio_segment_file_names);
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER expire_audio_segments AFTER DELETE OR UPDATE OF hidden, is_reported ON messages
+    FOR EACH ROW WHEN (OLD.audio_segment_file_names <> '{}')
+    EXECUTE FUNCTION expire_audio_segments();
+
 -- A conversation whose document is deleted becomes an ordinary chat without citations.
 CREATE FUNCTION detach_deleted_document() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -1,15 +1,12 @@
 //! Distinguishes Urdu, Roman Urdu and English.
-//!
-//! Urdu speakers mix English nouns and verbs into their sentences ("laptop ki battery replace
-//! karni hai"), so a majority of words is misleading. Function words decide instead.
 
-use std::{collections::HashMap, fmt, sync::LazyLock};
+use std::{fmt, sync::LazyLock};
 
 use regex::Regex;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::{is_arabic_script_letter, normalize_text, split_words};
+use super::{classification::classify_words, normalize_text};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
 #[sqlx(type_name = "message_language")]
@@ -35,39 +32,15 @@ impl fmt::Display for ReplyLanguage {
     }
 }
 
-/// A text whose best score is lower is ambiguous.
-const MIN_SCORE: u32 = 2;
-const UNLISTED_URDU_WORD_WEIGHT: u32 = 2;
-/// Roman Urdu of this length nearly always contains a listed word.
-const MIN_UNLISTED_ENGLISH_WORD_COUNT: u32 = 4;
-/// A first or last line is an instruction when the other lines have this many times its words.
-const MIN_PASTED_TEXT_RATIO: usize = 2;
-
-static LEXICON: LazyLock<HashMap<String, (ReplyLanguage, u32)>> = LazyLock::new(|| {
-    let mut lexicon = HashMap::new();
-    for (language, source) in [
-        (ReplyLanguage::Urdu, include_str!("lexicons/urdu.txt")),
-        (
-            ReplyLanguage::RomanUrdu,
-            include_str!("lexicons/roman_urdu.txt"),
-        ),
-        (ReplyLanguage::English, include_str!("lexicons/english.txt")),
-    ] {
-        let entries = source.lines().filter(|line| !line.starts_with('#'));
-        for (weight, words) in entries.filter_map(|line| line.split_once(' ')) {
-            let weight = weight
-                .parse()
-                .expect("each lexicon line starts with a weight");
-            lexicon.extend(
-                words
-                    .split(' ')
-                    .map(|word| (normalize_text(word), (language, weight))),
-            );
-        }
-    }
-    lexicon
+/// Words with which an instruction refers to pasted text.
+static TEXT_REFERENCE: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new(
+        r"(?x)\b(?: this | these | following | above | below | summari[sz]e | explain | translate
+            | is \s? (?:ka|ki|ke|ko|me) | ise | isay | yeh? | khulasa | matlab | tarjuma
+            | اس | اسے | یہ | ذیل | خلاصہ | مطلب | ترجمہ )\b",
+    )
+    .expect("the pattern is valid")
 });
-
 static CODE_OR_ADDRESS: LazyLock<Regex> = LazyLock::new(|| {
     Regex::new(r"(?s)```.*?(?:```|$)|`[^`\n]*`|(?:https?://|www\.)\S+|\S+@\S+")
         .expect("the pattern is valid")
@@ -93,51 +66,19 @@ pub fn has_unsupported_script(text: &str) -> bool {
     OTHER_LETTER.is_match(text)
 }
 
-/// Yields the parts of `text` that may be an instruction about pasted text in another language.
+/// Yields the parts of `text` that may be an instruction about pasted text in another language:
+/// the clause before a colon, and a first or last line that refers to the longer rest.
 fn find_instructions(text: &str) -> impl Iterator<Item = &str> {
     let first_line = text.lines().next().unwrap_or_default();
     let last_line = text.lines().next_back().unwrap_or_default();
-    let word_count = text.split_whitespace().count();
-    let overall_language = classify_words(text);
-    let is_instruction = move |line: &&str| {
-        line.split_whitespace().count() * (MIN_PASTED_TEXT_RATIO + 1) <= word_count
-            && classify_words(line) != overall_language
-    };
     let clause_before_colon = first_line.split_once(": ").map(|(clause, _)| clause);
+
+    let mut lines = [first_line, last_line];
+    lines.sort_by_key(|line| line.len());
+    let is_instruction = |line: &&str| line.len() < text.len() / 2 && TEXT_REFERENCE.is_match(line);
     clause_before_colon
         .into_iter()
-        .chain([first_line, last_line].into_iter().filter(is_instruction))
-}
-
-fn classify_words(text: &str) -> Option<ReplyLanguage> {
-    let (mut urdu_score, mut roman_urdu_score, mut english_score) = (0, 0, 0);
-    let mut unlisted_word_count = 0;
-    for word in split_words(text) {
-        match LEXICON.get(word) {
-            Some((ReplyLanguage::Urdu, weight)) => urdu_score += weight,
-            Some((ReplyLanguage::RomanUrdu, weight)) => roman_urdu_score += weight,
-            Some((ReplyLanguage::English, weight)) => english_score += weight,
-            None if word.starts_with(is_arabic_script_letter) => {
-                urdu_score += UNLISTED_URDU_WORD_WEIGHT
-            }
-            None if word.len() > 2 && word.bytes().all(|byte| byte.is_ascii_alphabetic()) => {
-                unlisted_word_count += 1
-            }
-            None => {}
-        }
-    }
-
-    if urdu_score + roman_urdu_score >= english_score.max(MIN_SCORE) {
-        let is_roman = roman_urdu_score > urdu_score;
-        return Some(if is_roman {
-            ReplyLanguage::RomanUrdu
-        } else {
-            ReplyLanguage::Urdu
-        });
-    }
-    let is_english =
-        english_score >= MIN_SCORE || unlisted_word_count >= MIN_UNLISTED_ENGLISH_WORD_COUNT;
-    is_english.then_some(ReplyLanguage::English)
+        .chain(lines.into_iter().filter(is_instruction))
 }
 
 #[cfg(test)]
@@ -247,6 +188,27 @@ mod tests {
                 &format!("{pasted_text}\n\nye kya keh rahe hain?"),
             ],
         );
+    }
+
+    #[test]
+    fn does_not_take_closing_line_for_instruction() {
+        assert_language(
+            Some(ReplyLanguage::English),
+            &["What is the best way to learn Python?\nshukriya"],
+        );
+    }
+
+    #[test]
+    fn detects_english_keywords_by_spelling() {
+        assert_language(
+            Some(ReplyLanguage::English),
+            &["direct deposit instructions"],
+        );
+    }
+
+    #[test]
+    fn treats_names_and_formulas_as_ambiguous() {
+        assert_language(None, &["Quaid e Azam Muhammad Ali Jinnah", "a + b = c"]);
     }
 
     #[test]

@@ -1,5 +1,6 @@
 //! Detection, normalization and segmentation of Urdu and English text.
 
+mod classification;
 mod consonant_skeleton;
 mod detection;
 mod markdown;
