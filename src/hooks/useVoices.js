@@ -17,6 +17,7 @@ export function useVoices(preferredVoiceId) {
 
   return {
     voices,
+    clonedVoiceCount: voices.filter(voice => voice.kind === 'cloned').length,
     selectedVoice:
       findUsableVoice(preferredVoiceId) ??
       findUsableVoice(account?.defaultVoiceId) ??

@@ -7,13 +7,14 @@ import { useCreationActions } from '../../hooks/useCreationActions';
 import { PermissionDeniedSheet } from '../common/PermissionDeniedSheet';
 import { ActionRow } from './ActionRow';
 
-export const CreationActions = ({ creation }) => {
+export const CreationActions = ({ creation, variant }) => {
   const { t } = useTranslation('common');
   const actions = useCreationActions(creation);
 
   return (
     <>
       <ActionRow
+        variant={variant}
         buttons={[
           {
             label: t('save'),

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useUpdateAccountMutation } from '../../api/accountApi';
+import { useGetCatalogQuery } from '../../api/catalogApi';
 import { LANGUAGE_OPTIONS } from '../../constants/languages';
 import { useLanguage } from '../../context/LanguageContext';
 import { useNotices } from '../../context/NoticeContext';
@@ -20,6 +21,7 @@ import {
 } from '../../store/preferencesSlice';
 import { ListGroup } from '../common/ListGroup';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { DefaultVoiceRow } from '../voice/DefaultVoiceRow';
 import { OptionRow } from './OptionRow';
 import { SettingsRow } from './SettingsRow';
 
@@ -34,6 +36,7 @@ export const PreferenceGroup = ({ account }) => {
   const { language } = useLanguage();
   const { showErrorToast } = useNotices();
   const themeMode = useSelector(selectThemeMode);
+  const { data: catalog } = useGetCatalogQuery();
   const [updateAccount] = useUpdateAccountMutation();
 
   // The account's language selects only the language of mails, so the UI changes even if the request fails.
@@ -74,6 +77,7 @@ export const PreferenceGroup = ({ account }) => {
           />
         }
       />
+      {account && catalog?.capabilities.speech && <DefaultVoiceRow />}
       {account && (
         <OptionRow
           icon={MessageSquareText}

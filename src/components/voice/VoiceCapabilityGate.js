@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { useGetAccountQuery } from '../../api/accountApi';
+import { useGetCatalogQuery } from '../../api/catalogApi';
+import { LoadingState } from '../common/LoadingState';
+import { Screen } from '../common/Screen';
+import { UnavailableState } from '../common/UnavailableState';
+
+/**
+ * Calls `renderScreen({ catalog, plan })` once both have loaded and the server
+ * offers every one of `capabilities`. Until then it shows the reason under `title`.
+ */
+export const VoiceCapabilityGate = ({ title, capabilities, renderScreen }) => {
+  const { t } = useTranslation('voice');
+  const accountQuery = useGetAccountQuery();
+  const catalogQuery = useGetCatalogQuery();
+  const account = accountQuery.data;
+  const catalog = catalogQuery.data;
+
+  if (!account || !catalog) {
+    const failedQueries = [accountQuery, catalogQuery].filter(
+      query => query.isError,
+    );
+    return (
+      <Screen title={title}>
+        <LoadingState
+          errorTitle={t('voices.loadFailed')}
+          error={failedQueries[0]?.error}
+          onRetry={() => failedQueries.forEach(query => query.refetch())}
+        />
+      </Screen>
+    );
+  }
+  if (!capabilities.every(capability => catalog.capabilities[capability])) {
+    return (
+      <Screen title={title}>
+        <UnavailableState feature="voice" />
+      </Screen>
+    );
+  }
+  const plan = catalog.plans.find(({ id }) => id === account.plan);
+  return renderScreen({ catalog, plan });
+};

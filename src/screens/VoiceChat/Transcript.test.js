@@ -1,0 +1,52 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  findButton,
+  renderVoiceChat,
+  SPOKEN_TURN,
+} from '../../../dev/testing/voiceChat';
+
+async function renderFinishedTurn() {
+  const app = await renderVoiceChat();
+  await app.speakWhileHolding();
+  await app.finishAllSegments();
+  await app.user.press(await findButton('Transcript'));
+  return app;
+}
+
+test('shows the question and the reply', async () => {
+  await renderFinishedTurn();
+
+  expect(await screen.findByText(SPOKEN_TURN.question)).toBeOnTheScreen();
+  expect(screen.getByText(SPOKEN_TURN.reply)).toBeOnTheScreen();
+});
+
+test("Replay plays the reply's stored audio", async () => {
+  const { user, device, request } = await renderFinishedTurn();
+  const [conversation] = (await request('GET', '/conversations')).items;
+  const messagesPath = `/conversations/${conversation.id}/messages`;
+  const [reply] = (await request('GET', messagesPath)).items;
+
+  await user.press(await findButton('Replay'));
+
+  expect(device.getPlayingUri()).toBe(`file://${reply.audioUrl}`);
+});
+
+test('a reported reply leaves the transcript', async () => {
+  const { user } = await renderFinishedTurn();
+
+  await user.press(await findButton('Report'));
+  await user.press((await screen.findAllByRole('radio'))[0]);
+  await user.press(await findButton('Send report'));
+
+  await screen.findByText(SPOKEN_TURN.question);
+  await waitFor(() => expect(screen.queryByText(SPOKEN_TURN.reply)).toBeNull());
+});
+
+test('the conversation appears in the Chat list', async () => {
+  const { navigate } = await renderFinishedTurn();
+
+  await navigate('Chats');
+
+  expect(await screen.findByText(SPOKEN_TURN.title)).toBeOnTheScreen();
+});
