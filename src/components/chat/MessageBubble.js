@@ -2,13 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
 import { Paragraph } from '../common/Paragraph';
-import { CachedImage } from '../media/CachedImage';
 import { MessageMenuTarget } from './MessageMenuTarget';
 
 /** The user's text, below the photo at `attachmentUrl` (sent) or `photoUri` (on the device). */
 export const MessageBubble = ({
   text,
-  attachmentUrl,
   photoUri,
   hasFailed = false,
   menuItems,
@@ -28,13 +26,6 @@ export const MessageBubble = ({
       preview={lines}
       style={styles.message}
     >
-      {attachmentUrl && (
-        <CachedImage
-          url={attachmentUrl}
-          accessibilityLabel={photoLabel}
-          style={styles.photo}
-        />
-      )}
       {photoUri && (
         <Image
           accessible

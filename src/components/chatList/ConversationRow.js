@@ -8,8 +8,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useStyles } from '../../hooks/useStyles';
 import { BilingualText } from '../common/BilingualText';
 import { IconTile } from '../common/IconTile';
+import { SwipeToDelete } from '../common/SwipeToDelete';
 import { Touchable } from '../common/Touchable';
-import { SwipeableRow } from './SwipeableRow';
 
 const FEATURES_BY_KIND = {
   text: 'chat',
@@ -31,7 +31,7 @@ export const ConversationRow = memo(({ conversation, listActions }) => {
     actions.find(({ name }) => name === actionName);
 
   return (
-    <SwipeableRow key={id} action={findAction('delete')}>
+    <SwipeToDelete key={id} onDelete={findAction('delete').onPress}>
       <Touchable
         hasPressScale={false}
         accessibilityActions={actions.map(({ name, label }) => ({
@@ -69,7 +69,7 @@ export const ConversationRow = memo(({ conversation, listActions }) => {
           </BilingualText>
         </View>
       </Touchable>
-    </SwipeableRow>
+    </SwipeToDelete>
   );
 });
 

@@ -1,0 +1,102 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetCatalogQuery } from '../../api/catalogApi';
+import { useStopReplyMutation } from '../../api/messagesApi';
+import { AttachedDocument } from '../../components/chat/AttachedDocument';
+import { AttachedPhoto } from '../../components/chat/AttachedPhoto';
+import { AttachmentSheet } from '../../components/chat/AttachmentSheet';
+import { Composer } from '../../components/chat/Composer';
+import { useNotices } from '../../context/NoticeContext';
+import { useDraft } from '../../hooks/useDraft';
+import { useDocumentAttachment } from './useDocumentAttachment';
+
+/**
+ * The composer of a chat, with its draft and attachments. The attached photo is
+ * a route parameter, which the Camera screen also sets.
+ */
+export const MessageComposer = ({
+  conversation,
+  hasDocument,
+  streamingReply,
+  isBusy,
+  onSend,
+}) => {
+  const { t } = useTranslation('chat');
+  const navigation = useNavigation();
+  const { params = {} } = useRoute();
+  const { conversationId, initialText, photo, sendImmediately } = params;
+  const { showErrorToast } = useNotices();
+  const { data: catalog } = useGetCatalogQuery();
+  const [stopReply] = useStopReplyMutation();
+  const [text, setText] = useDraft(getDraftKey(params));
+  const [isAttaching, setIsAttaching] = useState(false);
+
+  // A conversation is bound to its document at creation, so a document starts a new one.
+  const documentAttachment = useDocumentAttachment(documentId => {
+    const openChat = conversationId ? navigation.push : navigation.replace;
+    openChat('Chat', { documentId, initialText: text });
+    setText('');
+  });
+
+  const applyInitialText = useEffectEvent(() =>
+    sendImmediately
+      ? onSend({ text: initialText, photo })
+      : setText(initialText),
+  );
+
+  useEffect(() => {
+    if (initialText) {
+      applyInitialText();
+    }
+  }, [initialText]);
+
+  const handleSend = () => {
+    onSend({ text: text.trim(), photo });
+    setText('');
+  };
+  const handleStop = () =>
+    stopReply(streamingReply.id).unwrap().catch(showErrorToast);
+  const setPhoto = newPhoto => navigation.setParams({ photo: newPhoto });
+
+  const cost =
+    photo || hasDocument
+      ? catalog?.costs.attachmentMessage
+      : conversation?.nextMessageCost;
+  const hasExtraCost = cost > catalog?.costs.chatMessage;
+  const subject = photo ? 'photo' : hasDocument && 'document';
+
+  return (
+    <>
+      <AttachedDocument {...documentAttachment} />
+      <Composer
+        value={text}
+        placeholder={t(`composer.placeholders.${subject || 'message'}`)}
+        hint={hasExtraCost ? t('questionCost', { count: cost }) : undefined}
+        isSendDisabled={isBusy || documentAttachment.isPending}
+        onChangeText={setText}
+        onSend={handleSend}
+        onStop={streamingReply && handleStop}
+        onAttach={() => setIsAttaching(true)}
+      >
+        {photo && (
+          <AttachedPhoto photo={photo} onRemove={() => setPhoto(undefined)} />
+        )}
+      </Composer>
+      <AttachmentSheet
+        isVisible={isAttaching}
+        onClose={() => setIsAttaching(false)}
+        onOpenCamera={() =>
+          navigation.navigate('Camera', { returnsToChat: true })
+        }
+        onPhotoPicked={setPhoto}
+        onPickDocument={documentAttachment.pickDocument}
+      />
+    </>
+  );
+};
+
+/** Prefilled text has its own key, so that it cannot overwrite the draft of a new chat. */
+function getDraftKey({ conversationId, documentId, initialText }) {
+  return conversationId ?? documentId ?? (initialText ? 'prefilled' : 'new');
+}
