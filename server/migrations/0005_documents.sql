@@ -1,5 +1,3 @@
-CREATE TYPE document_format AS ENUM ('pdf', 'docx', 'txt');
-
 CREATE TYPE document_status AS ENUM ('processing', 'ready', 'failed');
 
 CREATE TYPE document_error_code AS ENUM (
@@ -19,7 +17,6 @@ CREATE TABLE documents (
     -- The display name. The content is stored under media_file_name.
     file_name text NOT NULL,
     media_file_name text NOT NULL,
-    format document_format NOT NULL,
     size_bytes integer NOT NULL CHECK (size_bytes > 0),
     page_count integer NOT NULL DEFAULT 0,
     status document_status NOT NULL DEFAULT 'processing',

@@ -22,6 +22,8 @@ pub mod locale;
 pub mod mail;
 pub mod media;
 pub mod media_files;
+#[cfg(test)]
+mod property_testing;
 pub mod providers;
 pub mod rate_limits;
 pub mod reports;

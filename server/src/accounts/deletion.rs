@@ -8,6 +8,7 @@ use validator::{Validate, ValidationError};
 use super::{lock_account_exclusively, queries};
 use crate::{
     auth::{self, CurrentUser},
+    documents,
     http::{ApiError, ValidBody},
     jobs::{self, Job, JobHandler, JobKind, WorkerOptions},
     state::AppState,
@@ -69,6 +70,7 @@ pub fn start_workers(state: &AppState) {
 impl JobHandler for ErasureHandler {
     async fn run_job(&self, job: &Job) -> anyhow::Result<()> {
         let (state, user_id) = (&self.state, job.subject_id);
+        documents::erase_user_data(state, user_id).await?;
         // Last, because the rows above reference the files.
         crate::media_files::erase_user_data(state, user_id).await
     }

@@ -39,6 +39,7 @@ pub enum ErrorCode {
     InvalidReceipt,
     VoiceLimitReached,
     DocumentLimitReached,
+    EmptyFile,
     PromptLimitReached,
     PasskeyLimitReached,
     RateLimited,
@@ -64,8 +65,8 @@ impl From<ErrorCode> for StatusCode {
             FileTooLarge => Self::PAYLOAD_TOO_LARGE,
             UnsupportedFormat => Self::UNSUPPORTED_MEDIA_TYPE,
             ValidationFailed | ContentBlocked | NoSpeech | AudioTooShort | AudioTooLong
-            | InvalidReceipt | VoiceLimitReached | DocumentLimitReached | PromptLimitReached
-            | PasskeyLimitReached => Self::UNPROCESSABLE_ENTITY,
+            | InvalidReceipt | VoiceLimitReached | DocumentLimitReached | EmptyFile
+            | PromptLimitReached | PasskeyLimitReached => Self::UNPROCESSABLE_ENTITY,
             RateLimited => Self::TOO_MANY_REQUESTS,
             InternalError => Self::INTERNAL_SERVER_ERROR,
             ProviderFailed => Self::BAD_GATEWAY,

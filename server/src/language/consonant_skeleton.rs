@@ -1,5 +1,7 @@
 //! A phonetic key that an Urdu word shares with its Roman Urdu spellings.
 
+const CONSONANT_CLASS: char = '_';
+
 /// Reduces a normalized `word` to its consonant classes: `کتاب`, `kitab` and `kitaab` all give
 /// `ktb`. Numbers are returned unchanged, and a word without such consonants gives `""`.
 ///
@@ -16,6 +18,26 @@ pub fn build_consonant_skeleton(word: &str) -> String {
     };
     consonants.dedup();
     consonants.into_iter().collect()
+}
+
+/// Returns the classes of the first and the last sound of a normalized `word`. Both scripts write
+/// a vowel or semivowel at those positions, so they tell apart words that share a skeleton, such
+/// as `kar`, `kiraya` and `aakhir`.
+pub fn classify_boundary_sounds(word: &str) -> (char, char) {
+    let initial_class = match word.chars().next() {
+        Some('a' | 'e' | 'i' | 'o' | 'u' | 'ا' | 'ع') => 'a',
+        Some('h' | 'ہ' | 'ح') => 'h',
+        Some('v' | 'w' | 'و') => 'w',
+        Some('y' | 'ی') => 'y',
+        _ => CONSONANT_CLASS,
+    };
+    let final_class = match word.chars().next_back() {
+        Some('a' | 'h' | 'ا' | 'ع' | 'ہ' | 'ح') => 'a',
+        Some('e' | 'i' | 'y' | 'ی' | 'ے') => 'y',
+        Some('o' | 'u' | 'v' | 'w' | 'و') => 'w',
+        _ => CONSONANT_CLASS,
+    };
+    (initial_class, final_class)
 }
 
 fn map_urdu_consonant(letter: char) -> Option<char> {
@@ -73,6 +95,20 @@ mod tests {
         assert_eq!(
             ["station", "office", "tax", "teacher"].map(build_consonant_skeleton),
             ["اسٹیشن", "افس", "ٹیکس", "ٹیچر"].map(build_consonant_skeleton),
+        );
+    }
+
+    #[test]
+    fn gives_urdu_word_and_roman_spelling_same_boundary_sounds() {
+        let expected = [('_', '_'), ('_', 'a'), ('a', '_'), ('w', 'y'), ('h', 'w')];
+
+        assert_eq!(
+            ["kar", "kiraya", "aakhir", "wali", "ho"].map(classify_boundary_sounds),
+            expected
+        );
+        assert_eq!(
+            ["کر", "کرایہ", "اخر", "والی", "ہو"].map(classify_boundary_sounds),
+            expected
         );
     }
 

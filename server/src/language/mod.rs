@@ -9,7 +9,7 @@ mod requests;
 mod sentences;
 mod tokenization;
 
-pub use consonant_skeleton::build_consonant_skeleton;
+pub use consonant_skeleton::{build_consonant_skeleton, classify_boundary_sounds};
 pub use detection::{ReplyLanguage, detect_language, has_unsupported_script};
 pub use markdown::strip_markdown;
 pub use normalization::normalize_text;

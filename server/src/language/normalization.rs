@@ -46,7 +46,10 @@ fn fold_character(character: char) -> char {
 
 #[cfg(test)]
 mod tests {
+    use proptest::prelude::*;
+
     use super::*;
+    use crate::property_testing::build_seeded_config;
 
     #[test]
     fn folds_arabic_keyboard_letters_to_urdu() {
@@ -86,5 +89,26 @@ mod tests {
     #[test]
     fn folds_case_and_accents() {
         assert_eq!(normalize_text("Café MENU"), "cafe menu");
+    }
+
+    proptest! {
+        #![proptest_config(build_seeded_config())]
+
+        #[test]
+        fn is_idempotent(text in r"(\PC|[\p{Arabic}\p{Mn}\p{Cf}]){0,40}") {
+            let normalized_text = normalize_text(&text);
+
+            prop_assert_eq!(normalize_text(&normalized_text), normalized_text);
+        }
+
+        #[test]
+        fn gives_same_result_for_either_keyboard(text in "[ابپتکگلمنوہھیے ]{0,40}") {
+            let arabic_keyboard_text = text
+                .replace('ی', "\u{064A}")
+                .replace('ک', "\u{0643}")
+                .replace(['ہ', 'ھ'], "\u{0647}");
+
+            prop_assert_eq!(normalize_text(&arabic_keyboard_text), normalize_text(&text));
+        }
     }
 }

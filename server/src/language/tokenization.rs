@@ -64,7 +64,10 @@ fn classify_character(character: char) -> CharacterClass {
 
 #[cfg(test)]
 mod tests {
+    use proptest::prelude::*;
+
     use super::*;
+    use crate::property_testing::build_seeded_config;
 
     #[test]
     fn splits_at_urdu_and_english_punctuation() {
@@ -88,5 +91,17 @@ mod tests {
     #[test]
     fn leaves_urdu_word_unstemmed() {
         assert_eq!(stem_word("کتابیں"), "کتابیں");
+    }
+
+    proptest! {
+        #![proptest_config(build_seeded_config())]
+
+        #[test]
+        fn keeps_exactly_letters_and_digits(text in r"(\PC|\p{Arabic}){0,60}") {
+            let expected: String =
+                text.chars().filter(|character| character.is_alphanumeric()).collect();
+
+            prop_assert_eq!(split_words(&text).collect::<String>(), expected);
+        }
     }
 }

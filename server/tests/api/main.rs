@@ -4,6 +4,7 @@ mod accounts;
 mod auth;
 mod catalog;
 mod credits;
+mod documents;
 mod passkeys;
 mod provider_mock;
 mod rate_limits;

@@ -36,6 +36,10 @@ impl TestSettings {
         settings.set_value("BILLING_RECEIPT_SECRET", RECEIPT_SECRET);
         settings.set_value("MAIL_FROM", "Khayal <no-reply@khayal.example>");
         settings.set_value("PASSKEY_RP_ID", "example.com");
+        settings.set_value(
+            "DOCUMENT_EXTRACTOR_PATH",
+            env!("CARGO_BIN_EXE_khayal-server"),
+        );
         settings
     }
 
