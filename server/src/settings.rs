@@ -1,7 +1,8 @@
 //! All settings of `khayal-server serve`. Each module declares and validates its own.
 
 use crate::{
-    accounts, auth, chat, config, database, documents, http, mail, media, providers, voices,
+    accounts, auth, chat, config, creations, database, documents, http, jobs, mail, media,
+    providers, voices,
 };
 
 #[derive(clap::Parser)]
@@ -17,6 +18,8 @@ pub struct Settings {
     #[command(flatten)]
     pub media: media::MediaSettings,
     #[command(flatten)]
+    pub jobs: jobs::JobSettings,
+    #[command(flatten)]
     pub providers: providers::ProviderSettings,
     #[command(flatten)]
     pub auth: auth::AuthSettings,
@@ -24,6 +27,8 @@ pub struct Settings {
     pub billing: accounts::BillingSettings,
     #[command(flatten)]
     pub chat: chat::ChatSettings,
+    #[command(flatten)]
+    pub creations: creations::CreationSettings,
     #[command(flatten)]
     pub documents: documents::DocumentSettings,
     #[command(flatten)]

@@ -1,7 +1,36 @@
 //! Generated images, videos and audio clips.
 
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    utoipa_axum::router::OpenApiRouter::new()
+mod account_data;
+mod generation;
+mod handlers;
+mod lifecycle;
+mod model;
+mod prompt;
+mod queries;
+mod request;
+mod video;
+mod video_submissions;
+mod worker;
+
+use utoipa_axum::{router::OpenApiRouter, routes};
+
+pub use account_data::{erase_user_data, export_user_data};
+pub use worker::start_workers;
+
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(
+            handlers::list_creations,
+            handlers::create_creations
+        ))
+        .routes(routes!(handlers::get_creation, handlers::delete_creation))
 }
 
-pub fn start_workers(_state: &crate::state::AppState) {}
+#[derive(clap::Args)]
+pub struct CreationSettings {
+    /// Whether the chat provider translates Urdu image and video prompts to English.
+    #[arg(long, env, default_value_t = true, action = clap::ArgAction::Set)]
+    translate_prompts: bool,
+}

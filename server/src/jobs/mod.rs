@@ -17,7 +17,7 @@ use uuid::Uuid;
 
 pub use periodic::start_periodic_task;
 pub use queries::{cancel_jobs, enqueue_delayed_job, enqueue_job};
-pub use worker::{WorkerOptions, start_worker};
+pub use worker::{JobSettings, WorkerOptions, start_worker};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, sqlx::Type)]
 #[sqlx(type_name = "job_kind", rename_all = "snake_case")]

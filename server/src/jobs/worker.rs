@@ -1,6 +1,6 @@
 //! Claims the jobs of one kind and enforces their deadlines.
 
-use std::{sync::Arc, time::Duration};
+use std::{num::NonZeroU64, sync::Arc, time::Duration};
 
 use tokio::sync::Semaphore;
 use tracing::Instrument;
@@ -12,9 +12,14 @@ use super::{
 };
 use crate::state::AppState;
 
-/// Polling finds retries, expired leases and the jobs that other replicas enqueued.
-const POLL_INTERVAL: Duration = Duration::from_secs(2);
 const DEADLINE_CHECK_INTERVAL: Duration = Duration::from_secs(2);
+
+#[derive(clap::Args)]
+pub struct JobSettings {
+    /// How often an idle worker looks for retries, expired leases and other replicas' jobs.
+    #[arg(long, env, default_value = "2")]
+    job_poll_interval_seconds: NonZeroU64,
+}
 
 pub struct WorkerOptions {
     pub kind: JobKind,
@@ -72,6 +77,8 @@ impl<H: JobHandler> Worker<H> {
     /// Waits for a claimable job. Returns `None` on shutdown.
     async fn claim_next_job(&self) -> Option<Job> {
         let kind = self.options.kind;
+        let poll_interval =
+            Duration::from_secs(self.state.settings.jobs.job_poll_interval_seconds.get());
         while !self.state.shutdown.is_cancelled() {
             match queries::claim_job(&self.state.pool, kind, LEASE_DURATION).await {
                 Ok(Some(job)) => return Some(job),
@@ -80,7 +87,7 @@ impl<H: JobHandler> Worker<H> {
             }
             tokio::select! {
                 () = self.state.jobs.wait_for_wake_signal(kind) => {}
-                () = tokio::time::sleep(POLL_INTERVAL) => {}
+                () = tokio::time::sleep(poll_interval) => {}
                 () = self.state.shutdown.cancelled() => {}
             }
         }

@@ -12,8 +12,8 @@ const WAVEFORM_SAMPLE_RATE: u32 = 8_000;
 
 /// Mono 16-bit audio.
 pub struct PcmAudio {
-    pub(super) samples: Vec<i16>,
-    pub(super) sample_rate: u32,
+    pub samples: Vec<i16>,
+    pub sample_rate: u32,
 }
 
 pub struct EncodedSpeech {

@@ -4,7 +4,7 @@ use std::time::Duration;
 use bytes::{Bytes, BytesMut};
 use reqwest::header::HeaderMap;
 use reqwest::multipart::Form;
-use reqwest::{Method, RequestBuilder, Response};
+use reqwest::{Method, RequestBuilder, Response, StatusCode};
 use secrecy::{ExposeSecret, SecretString};
 use serde::de::DeserializeOwned;
 use serde_json::{Map, Value};
@@ -137,6 +137,15 @@ impl ProviderClient {
             options.retry_policy.run_with_retries(start_attempt).await
         })
         .await
+    }
+
+    /// Deletes the resource at `path`. A resource that does not exist counts as deleted.
+    pub(super) async fn delete_resource(&self, path: &str) -> Result<(), ProviderError> {
+        let build_request = || self.build_request(Method::DELETE, path);
+        match self.send(CallOptions::default(), build_request).await {
+            Err(ProviderError::Status { status, .. }) if status == StatusCode::NOT_FOUND => Ok(()),
+            result => result.map(drop),
+        }
     }
 
     /// Sends a request without reading its body. The caller holds the permit while it reads.

@@ -3,12 +3,18 @@
 mod chat;
 mod chat_stream;
 mod client;
+mod cloning;
+mod diffusion;
 mod error;
 mod guard_verdict;
+mod image;
 mod moderation;
 mod reasoning;
 mod retry;
 mod settings;
+mod speech;
+mod transcription;
+mod video;
 
 use std::time::Duration;
 
@@ -17,18 +23,31 @@ use anyhow::Context;
 pub use chat::{ChatMessage, ChatProvider};
 pub use chat_stream::ChatStream;
 pub use client::{CallOptions, ProviderClient, ProviderResponse};
+pub use cloning::{CloningProvider, VoiceRegistration};
 pub use error::ProviderError;
+pub use image::{ImageAspectRatio, ImageProvider};
 pub use moderation::ModerationProvider;
 pub use retry::RetryPolicy;
 pub use settings::ProviderSettings;
+pub use speech::SpeechProvider;
+pub use transcription::TranscriptionProvider;
+pub use video::{VideoAspectRatio, VideoJobStatus, VideoProvider};
 
-use crate::config::TransportPolicy;
+use crate::{
+    config::TransportPolicy,
+    http::{ApiError, ErrorCode},
+};
 
 /// One client per capability; `None` when the operator has not configured it.
 pub struct Providers {
     pub chat: ChatProvider,
     pub vision: Option<ChatProvider>,
     pub moderation: ModerationProvider,
+    pub image: Option<ImageProvider>,
+    pub video: Option<VideoProvider>,
+    pub speech: Option<SpeechProvider>,
+    pub transcription: Option<TranscriptionProvider>,
+    pub cloning: Option<CloningProvider>,
 }
 
 impl Providers {
@@ -41,7 +60,7 @@ impl Providers {
             .build_client(policy)?
             .map(build_chat_provider);
         let moderation_client = settings.moderation.build_client(policy)?;
-        Ok(Self {
+        let providers = Self {
             chat: chat.context("CHAT_BASE_URL is required")?,
             moderation: ModerationProvider {
                 client: moderation_client.context("MODERATION_BASE_URL is required")?,
@@ -51,6 +70,51 @@ impl Providers {
                 timeout,
             },
             vision,
-        })
+            image: settings
+                .image
+                .build_client(policy)?
+                .map(|client| ImageProvider {
+                    client,
+                    settings: settings.image_generation,
+                }),
+            video: settings
+                .video
+                .build_client(policy)?
+                .map(|client| VideoProvider {
+                    client,
+                    settings: settings.video_generation,
+                }),
+            speech: settings
+                .speech
+                .build_client(policy)?
+                .map(|client| SpeechProvider { client }),
+            transcription: settings
+                .transcription
+                .build_client(policy)?
+                .map(|client| TranscriptionProvider { client }),
+            cloning: settings
+                .cloning
+                .build_client(policy)?
+                .map(|client| CloningProvider {
+                    speech: SpeechProvider { client },
+                }),
+        };
+        let generates_images = providers.image.is_some() || providers.video.is_some();
+        anyhow::ensure!(
+            !generates_images || providers.moderation.supports_images(),
+            "IMAGE and VIDEO require VISION_BASE_URL when MODERATION_PROTOCOL is guard"
+        );
+        Ok(providers)
+    }
+}
+
+/// Logs `error`, because a provider's message is never sent to a client.
+impl From<ProviderError> for ApiError {
+    fn from(error: ProviderError) -> Self {
+        if matches!(error, ProviderError::Blocked) {
+            return Self::new(ErrorCode::ContentBlocked, error.to_string());
+        }
+        tracing::warn!(%error, "provider call failed");
+        Self::new(ErrorCode::ProviderFailed, "provider call failed")
     }
 }

@@ -5,7 +5,10 @@ use secrecy::SecretString;
 use serde_json::{Map, Value};
 use url::Url;
 
-use super::{ProviderClient, client::Endpoint, moderation::ModerationProtocol};
+use super::{
+    ProviderClient, client::Endpoint, image::ImageSettings, moderation::ModerationProtocol,
+    video::VideoSettings,
+};
 use crate::config::TransportPolicy;
 
 /// Declares the settings of one capability, because clap cannot flatten a struct under a prefix.
@@ -105,7 +108,11 @@ pub struct ProviderSettings {
     #[command(flatten)]
     pub(super) image: ImageEndpoint,
     #[command(flatten)]
+    pub(super) image_generation: ImageSettings,
+    #[command(flatten)]
     pub(super) video: VideoEndpoint,
+    #[command(flatten)]
+    pub(super) video_generation: VideoSettings,
     #[command(flatten)]
     pub(super) speech: SpeechEndpoint,
     #[command(flatten)]

@@ -1,18 +1,33 @@
-//! Stock voices, cloned voices and transcription.
+//! Stock voices, cloned voices, speech synthesis and transcription.
 
-#[derive(clap::Args)]
-pub struct VoiceSettings {}
+mod account_data;
+mod cloning;
+mod handlers;
+mod model;
+mod previews;
+mod queries;
+mod selection;
+mod stock;
+mod synthesis;
+mod transcription;
+mod workers;
 
-pub struct StockVoices {}
+use utoipa_axum::{router::OpenApiRouter, routes};
 
-impl StockVoices {
-    pub fn new(_settings: &VoiceSettings) -> anyhow::Result<Self> {
-        Ok(Self {})
-    }
+pub use account_data::{erase_user_data, export_user_data};
+pub use handlers::NewVoiceForm;
+pub use selection::{SpeakingVoice, find_voice, resolve_voice};
+pub use stock::{StockVoices, VoiceSettings};
+pub use synthesis::{SynthesisError, has_speakable_text, synthesize_speech};
+pub use transcription::{TranscriptionForm, transcribe_upload};
+pub use workers::start_workers;
+
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .routes(routes!(handlers::list_voices, handlers::create_voice))
+        .routes(routes!(handlers::rename_voice, handlers::delete_voice))
+        .routes(routes!(previews::get_voice_preview))
+        .routes(routes!(transcription::create_transcription))
 }
-
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    utoipa_axum::router::OpenApiRouter::new()
-}
-
-pub fn start_workers(_state: &crate::state::AppState) {}
