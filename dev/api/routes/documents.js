@@ -60,7 +60,10 @@ function createDocumentRouter({ providers }) {
   router.get('/documents/:id/pages/:pageNumber', (request, response) => {
     const { id, pageNumber } = request.params;
     const { pageTexts } = findById(request.user.documents, id);
-    response.json({ text: requireFound(pageTexts[pageNumber - 1]) });
+    response.json({
+      pageNumber: Number(pageNumber),
+      text: requireFound(pageTexts[pageNumber - 1]),
+    });
   });
 
   router.delete('/documents/:id', ({ user, params }, response) => {

@@ -26,14 +26,17 @@ function buildCompletion({ instructions, question, language }) {
   if (instructions.startsWith('Summarize')) {
     return splitSentences(question).slice(0, 2).join(' ');
   }
-  if (instructions.startsWith('Transcribe')) {
-    return SCANNED_PAGE_TEXT;
-  }
   if (instructions.startsWith('Classify the image')) {
     return 'safe';
   }
   // Prompt translation and query rewriting return their input.
   return question;
+}
+
+function buildStreamedText(chatRequest) {
+  return chatRequest.instructions.startsWith('Transcribe')
+    ? SCANNED_PAGE_TEXT
+    : buildReply(chatRequest);
 }
 
 function createChatRouter(providers, capability) {
@@ -48,7 +51,7 @@ function createChatRouter(providers, capability) {
     response.type('text/event-stream');
     const outcome = await providers.streamText(
       capability,
-      buildReply(parseChatRequest(request.body)),
+      buildStreamedText(parseChatRequest(request.body)),
       content => writeEvent({ choices: [{ index: 0, delta: { content } }] }),
     );
     writeEvent(FINAL_EVENTS[outcome]);

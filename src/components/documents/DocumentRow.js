@@ -24,9 +24,7 @@ const STATUS_APPEARANCES = {
 export const DocumentRow = ({ document, onPress, onAsk, onDelete }) => {
   const { t } = useTranslation('documents');
   const { joinMetadata } = useFormatters();
-  const { data: catalog } = useGetCatalogQuery(undefined, {
-    refetchOnMountOrArgChange: false,
-  });
+  const { data: catalog } = useGetCatalogQuery();
   const { fileName, status, errorCode, pages, sizeBytes, unreadPageNumbers } =
     document;
   const { icon, iconTint, badgeTint } = STATUS_APPEARANCES[status];

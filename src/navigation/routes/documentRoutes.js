@@ -1,1 +1,7 @@
-export const documentRoutes = { tabs: {}, screens: {} };
+import CameraScreen from '../../screens/Camera/CameraScreen';
+import DocumentsScreen from '../../screens/Documents/DocumentsScreen';
+
+export const documentRoutes = {
+  tabs: {},
+  screens: { Documents: DocumentsScreen, Camera: CameraScreen },
+};
