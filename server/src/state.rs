@@ -7,9 +7,9 @@ use sqlx::PgPool;
 use tokio_util::{sync::CancellationToken, task::TaskTracker};
 
 use crate::{
-    accounts::ReceiptVerifier, auth::Authenticator, chat::ChatRuntime, documents::DocumentRuntime,
-    jobs::JobQueue, mail::Mailer, media::MediaStore, providers::Providers, settings::Settings,
-    voices::StockVoices,
+    accounts::ReceiptVerifier, auth::Authenticator, chat::ActiveReplies,
+    documents::DocumentRuntime, jobs::JobQueue, mail::Mailer, media::MediaStore,
+    providers::Providers, settings::Settings, voices::StockVoices,
 };
 
 #[derive(Clone)]
@@ -24,7 +24,7 @@ pub struct Services {
     pub mailer: Mailer,
     pub receipt_verifier: ReceiptVerifier,
     pub authenticator: Authenticator,
-    pub chat: ChatRuntime,
+    pub active_replies: ActiveReplies,
     pub documents: DocumentRuntime,
     pub stock_voices: StockVoices,
     /// Tasks that shutdown waits for.
@@ -43,7 +43,7 @@ impl AppState {
             mailer: Mailer::new(&settings.mail, &settings.transport_policy)?,
             receipt_verifier: ReceiptVerifier::new(&settings.billing)?,
             authenticator: Authenticator::new(&settings.auth)?,
-            chat: ChatRuntime::new(&settings.chat)?,
+            active_replies: ActiveReplies::new(providers.chat.max_concurrency()),
             documents: DocumentRuntime::new(&settings.documents)?,
             stock_voices: StockVoices::new(&settings.voices)?,
             tasks: TaskTracker::new(),

@@ -1,18 +1,42 @@
-//! Conversations, messages and replies.
+//! Conversations, messages and replies. `docs/chat.md` describes the reply lifecycle.
+
+mod attachments;
+mod conversations;
+mod messages;
+mod replies;
+mod search;
+mod user_data;
+
+use utoipa_axum::router::OpenApiRouter;
+
+pub use replies::{ActiveReplies, fail_abandoned_replies};
+pub use user_data::{erase_user_data, export_user_data};
+
+use crate::{jobs, state::AppState};
 
 #[derive(clap::Args)]
-pub struct ChatSettings {}
-
-pub struct ChatRuntime {}
-
-impl ChatRuntime {
-    pub fn new(_settings: &ChatSettings) -> anyhow::Result<Self> {
-        Ok(Self {})
-    }
+pub struct ChatSettings {
+    /// Characters of messages in one chat request; older messages are left out.
+    #[arg(long, env, default_value = "48000")]
+    chat_max_context_characters: usize,
+    /// Token limit of one reply.
+    #[arg(long, env, default_value = "4096", value_parser = clap::value_parser!(u32).range(1..))]
+    chat_max_completion_tokens: u32,
 }
 
-pub fn build_router() -> utoipa_axum::router::OpenApiRouter<crate::state::AppState> {
-    utoipa_axum::router::OpenApiRouter::new()
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .merge(attachments::build_router())
+        .merge(conversations::build_router())
+        .merge(messages::build_router())
+        .merge(replies::build_router())
 }
 
-pub fn start_workers(_state: &crate::state::AppState) {}
+pub fn start_workers(state: &AppState) {
+    jobs::start_periodic_task(
+        state,
+        "reply sweep",
+        replies::SWEEP_INTERVAL,
+        |state| async move { Ok(fail_abandoned_replies(&state.pool).await?) },
+    );
+}
