@@ -60,6 +60,8 @@ const deliverMessage = message => async (dispatch, getState) => {
         id,
         status: 'failed',
         error: serializeError(error),
+        // The server deletes an unused upload after a day, so Retry uploads it again.
+        ...(error.code === 'not_found' && { attachmentId: undefined }),
       }),
     );
   }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
 import { BilingualText } from '../common/BilingualText';
 import { Touchable } from '../common/Touchable';
@@ -32,5 +32,7 @@ const buildStyles = ({ colors, radii, spacing }) =>
       paddingHorizontal: spacing.sm,
       borderRadius: radii.pill,
       backgroundColor: colors.primarySoft,
+      // Native text puts the bottom edge of an inline view, not its label, on the baseline.
+      transform: Platform.select({ native: [{ translateY: 5 }] }),
     },
   });

@@ -134,6 +134,7 @@ const buildStyles = ({ colors, radii, shadows, sizes, spacing }) =>
       justifyContent: 'center',
       minHeight: sizes.touchTarget,
       paddingHorizontal: spacing.xs,
+      paddingVertical: 3,
     },
     firstInput: { paddingStart: 14 },
     stopButton: { minHeight: sizes.touchTarget },

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
+import { containsUrdu } from '../../utils/script';
 import { Paragraph } from '../common/Paragraph';
+import { CachedImage } from '../media/CachedImage';
 import { MessageMenuTarget } from './MessageMenuTarget';
 
 /** The user's text, below the photo at `attachmentUrl` (sent) or `photoUri` (on the device). */
 export const MessageBubble = ({
   text,
+  attachmentUrl,
   photoUri,
   hasFailed = false,
   menuItems,
@@ -26,6 +29,13 @@ export const MessageBubble = ({
       preview={lines}
       style={styles.message}
     >
+      {attachmentUrl && (
+        <CachedImage
+          url={attachmentUrl}
+          accessibilityLabel={photoLabel}
+          style={styles.photo}
+        />
+      )}
       {photoUri && (
         <Image
           accessible
@@ -35,7 +45,13 @@ export const MessageBubble = ({
           style={styles.photo}
         />
       )}
-      <View style={[styles.bubble, hasFailed && styles.failedBubble]}>
+      <View
+        style={[
+          styles.bubble,
+          containsUrdu(text) && styles.urduBubble,
+          hasFailed && styles.failedBubble,
+        ]}
+      >
         {lines}
       </View>
     </MessageMenuTarget>
@@ -60,5 +76,6 @@ const buildStyles = ({ colors, isDark, radii, spacing }) =>
       borderBottomEndRadius: 6,
       backgroundColor: isDark ? colors.surfaceMuted : colors.primarySoft,
     },
+    urduBubble: { paddingHorizontal: 18, paddingVertical: spacing.sm },
     failedBubble: { backgroundColor: colors.dangerSoft },
   });

@@ -1,7 +1,11 @@
+import Flag from 'lucide-react-native/icons/flag';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { removeCachedMessage } from '../../api/messagesApi';
 import { useNotices } from '../../context/NoticeContext';
+import { useReportSheet } from '../../context/ReportSheetContext';
 import { useServices } from '../../context/ServicesContext';
 import { convertToPlainText } from '../../utils/markdown/plainText';
 import { useChatActions } from './ChatActionsContext';
@@ -10,8 +14,10 @@ import { useTextMenuItems } from './useTextMenuItems';
 /** Returns the items of a reply's long-press menu and of its row of icon buttons. */
 export const useReplyMenuItems = reply => {
   const { t } = useTranslation('chat');
+  const dispatch = useDispatch();
   const { sharing } = useServices();
   const { showErrorToast } = useNotices();
+  const openReportSheet = useReportSheet();
   const { isBusy, regenerateReply } = useChatActions();
   const getText = () => convertToPlainText(reply.text);
   const { copyItem, selectItem } = useTextMenuItems(getText);
@@ -26,6 +32,17 @@ export const useReplyMenuItems = reply => {
       label: t('reply.regenerate'),
       icon: RefreshCw,
       onPress: () => regenerateReply(reply),
+    },
+    {
+      label: t('common:report'),
+      icon: Flag,
+      isDestructive: true,
+      onPress: () =>
+        openReportSheet({
+          targetType: 'message',
+          targetId: reply.id,
+          onReported: () => dispatch(removeCachedMessage(reply)),
+        }),
     },
   ].filter(Boolean);
 

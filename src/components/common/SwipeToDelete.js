@@ -23,11 +23,6 @@ export const SwipeToDelete = ({ onDelete, children }) => {
   const swipeableRef = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
 
-  const handleOpen = () => {
-    haptics.trigger('impactLight');
-    setIsOpen(true);
-  };
-
   const handlePress = () => {
     swipeableRef.current.close();
     onDelete();
@@ -55,10 +50,14 @@ export const SwipeToDelete = ({ onDelete, children }) => {
         overshootRight={false}
         renderLeftActions={isRtl ? renderAction : undefined}
         renderRightActions={isRtl ? undefined : renderAction}
-        onSwipeableWillOpen={handleOpen}
+        onSwipeableOpenStartDrag={() => setIsOpen(true)}
+        onSwipeableWillOpen={() => haptics.trigger('impactLight')}
         onSwipeableWillClose={() => setIsOpen(false)}
       >
-        <DirectionView direction={direction} style={styles.content}>
+        <DirectionView
+          direction={direction}
+          style={[styles.content, isOpen && styles.inertContent]}
+        >
           {children}
         </DirectionView>
       </ReanimatedSwipeable>
@@ -69,6 +68,8 @@ export const SwipeToDelete = ({ onDelete, children }) => {
 const buildStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     content: { backgroundColor: colors.surface },
+    // Releasing a swipe must not also press the row.
+    inertContent: { pointerEvents: 'box-only' },
     action: {
       alignItems: 'center',
       justifyContent: 'center',
