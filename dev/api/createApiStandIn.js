@@ -14,6 +14,7 @@ const {
   createPasskeyRouter,
   createPasskeySignInRouter,
 } = require('./routes/passkeys');
+const { createPromptRouter } = require('./routes/prompts');
 const { createReportRouter } = require('./routes/reports');
 const { createTeamRouter } = require('./routes/team');
 const { createVoiceRouter } = require('./routes/voices');
@@ -61,6 +62,7 @@ function createApiStandIn({ providers, mailbox, receipts }) {
     .use(createVoiceRouter(state))
     .use(createDocumentRouter(state))
     .use(createMediaRouter())
+    .use(createPromptRouter())
     .use(createReportRouter())
     .use((_request, _response, next) => next(new ApiError(404, 'not_found')))
     .use(sendApiError);

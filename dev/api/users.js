@@ -23,6 +23,7 @@ function createUser({ email, language }) {
     creations: [],
     voices: [],
     documents: [],
+    prompts: [],
     reports: [],
     replies: new Map(),
     mediaRenderers: new Map(),

@@ -3,8 +3,8 @@
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::{
-    accounts, auth, catalog, chat, creations, documents, health, http, media_files, rate_limits,
-    reports, state::AppState, teams, voices,
+    accounts, auth, catalog, chat, creations, documents, health, http, media_files, prompts,
+    rate_limits, reports, state::AppState, teams, voices,
 };
 
 /// Serves until `state.shutdown` is cancelled, then waits for requests and tracked tasks.
@@ -36,6 +36,7 @@ fn build_router() -> OpenApiRouter<AppState> {
         .merge(documents::build_router())
         .merge(health::build_router())
         .merge(media_files::build_router())
+        .merge(prompts::build_router())
         .merge(reports::build_router())
         .merge(teams::build_router())
         .merge(voices::build_router())

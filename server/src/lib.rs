@@ -22,6 +22,7 @@ pub mod locale;
 pub mod mail;
 pub mod media;
 pub mod media_files;
+pub mod prompts;
 #[cfg(test)]
 mod property_testing;
 pub mod providers;

@@ -1,6 +1,13 @@
 import { buildUploadForm } from '../../support/buildUploadForm';
 
 const CREDENTIAL = { id: 'credential-id' };
+const PROMPT = {
+  title: 'Weekly update',
+  body: 'Summarize [notes]',
+  target: 'chat',
+  category: 'business',
+  language: 'en',
+};
 
 async function createReply({ user }) {
   const document = await user.uploadDocument();
@@ -20,6 +27,10 @@ async function createCreations({ user }) {
   await user.createCreations({ kind: 'audio' });
   const [image] = await user.createCreations({ kind: 'image' });
   return { id: image.id, fileName: image.fileUrl.split('/').at(-1) };
+}
+
+function createPrompt({ user }) {
+  return user.request('POST', '/prompts', PROMPT);
 }
 
 function createVoice({ user }) {
@@ -140,6 +151,11 @@ export const SAMPLE_REQUESTS = {
   'DELETE /voices/{id}': { prepare: createVoice },
   'GET /voice-previews/{fileName}': { fileName: 'mehr-en.wav' },
   'POST /transcriptions': { body: buildUploadForm('content') },
+
+  'GET /prompts': { prepare: createPrompt },
+  'POST /prompts': { body: PROMPT },
+  'PATCH /prompts/{id}': { prepare: createPrompt, body: { title: 'Update' } },
+  'DELETE /prompts/{id}': { prepare: createPrompt },
 
   'GET /documents': { prepare: createDocument },
   'POST /documents': {

@@ -99,6 +99,7 @@ pub struct Limits {
     pub uploads_per_day: u32,
     pub blocked_requests_per_hour: u32,
     pub saved_prompts: i64,
+    pub prompt_title_characters: usize,
     pub passkeys: usize,
 }
 

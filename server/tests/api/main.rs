@@ -6,6 +6,7 @@ mod catalog;
 mod credits;
 mod documents;
 mod passkeys;
+mod prompts;
 mod provider_mock;
 mod rate_limits;
 mod support;

@@ -1,1 +1,7 @@
-export const promptRoutes = { tabs: {}, screens: {} };
+import PromptEditorScreen from '../../screens/Prompts/PromptEditorScreen';
+import PromptsScreen from '../../screens/Prompts/PromptsScreen';
+
+export const promptRoutes = {
+  tabs: { Prompts: PromptsScreen },
+  screens: { PromptEditor: PromptEditorScreen },
+};

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { VoiceCapabilityGate } from '../../components/voice/VoiceCapabilityGate';
+import { CatalogGate } from '../../components/common/CatalogGate';
 import { CloneVoiceForm } from './CloneVoiceForm';
 
 const CloneVoiceScreen = () => {
   const { t } = useTranslation('voice');
 
   return (
-    <VoiceCapabilityGate
+    <CatalogGate
       title={t('clone.title')}
+      feature="voice"
       capabilities={['cloning']}
       renderScreen={props => <CloneVoiceForm {...props} />}
     />

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BilingualText } from '../../components/common/BilingualText';
+import { CatalogGate } from '../../components/common/CatalogGate';
 import { Section } from '../../components/common/Section';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { AspectRatioPicker } from '../../components/studio/AspectRatioPicker';
 import { IdeaTiles } from '../../components/studio/IdeaTiles';
 import { ImageResults } from '../../components/studio/ImageResults';
-import { StudioGate } from '../../components/studio/StudioGate';
 import { StudioLayout } from '../../components/studio/StudioLayout';
 import { useStudio } from '../../components/studio/useStudio';
 
@@ -72,8 +72,17 @@ const ImageStudio = ({ catalog: { costs, limits } }) => {
   );
 };
 
-const ImageStudioScreen = () => (
-  <StudioGate kind="image" Studio={ImageStudio} />
-);
+const ImageStudioScreen = () => {
+  const { t } = useTranslation('studio');
+
+  return (
+    <CatalogGate
+      title={t('image.title')}
+      feature="image"
+      capabilities={['image']}
+      renderScreen={({ catalog }) => <ImageStudio catalog={catalog} />}
+    />
+  );
+};
 
 export default ImageStudioScreen;

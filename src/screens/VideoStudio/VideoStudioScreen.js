@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
+import { CatalogGate } from '../../components/common/CatalogGate';
 import { Section } from '../../components/common/Section';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { AspectRatioPicker } from '../../components/studio/AspectRatioPicker';
 import { IdeaTiles } from '../../components/studio/IdeaTiles';
-import { StudioGate } from '../../components/studio/StudioGate';
 import { StudioLayout } from '../../components/studio/StudioLayout';
 import { useStudio } from '../../components/studio/useStudio';
 import { VideoProgress } from '../../components/studio/VideoProgress';
@@ -94,8 +94,17 @@ const VideoStudio = ({ catalog: { costs, limits } }) => {
   );
 };
 
-const VideoStudioScreen = () => (
-  <StudioGate kind="video" Studio={VideoStudio} />
-);
+const VideoStudioScreen = () => {
+  const { t } = useTranslation('studio');
+
+  return (
+    <CatalogGate
+      title={t('video.title')}
+      feature="video"
+      capabilities={['video']}
+      renderScreen={({ catalog }) => <VideoStudio catalog={catalog} />}
+    />
+  );
+};
 
 export default VideoStudioScreen;

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { PermissionDeniedState } from '../../components/common/PermissionDeniedState';
 import { Screen } from '../../components/common/Screen';
-import { VoiceCapabilityGate } from '../../components/voice/VoiceCapabilityGate';
+import { CatalogGate } from '../../components/common/CatalogGate';
 import { usePermission } from '../../hooks/usePermission';
 import { VoiceSession } from './VoiceSession';
 
@@ -13,8 +13,9 @@ const VoiceChatScreen = ({ route }) => {
   const { t } = useTranslation('voice');
 
   return (
-    <VoiceCapabilityGate
+    <CatalogGate
       title={t('chat.title')}
+      feature="voice"
       capabilities={['transcription', 'speech']}
       renderScreen={({ catalog }) => (
         <MicrophoneGate

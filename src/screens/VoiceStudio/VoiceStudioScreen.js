@@ -9,7 +9,7 @@ import { CreditPill } from '../../components/common/CreditPill';
 import { ErrorAlert } from '../../components/common/ErrorAlert';
 import { Screen } from '../../components/common/Screen';
 import { PromptInput } from '../../components/creations/PromptInput';
-import { VoiceCapabilityGate } from '../../components/voice/VoiceCapabilityGate';
+import { CatalogGate } from '../../components/common/CatalogGate';
 import { useCreationRequest } from '../../hooks/useCreationRequest';
 import { useDraft } from '../../hooks/useDraft';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -25,8 +25,9 @@ const VoiceStudioScreen = () => {
   const { t } = useTranslation('voice');
 
   return (
-    <VoiceCapabilityGate
+    <CatalogGate
       title={t('studio.title')}
+      feature="voice"
       capabilities={['speech']}
       renderScreen={props => <SpeechForm {...props} />}
     />

@@ -2,16 +2,22 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetAccountQuery } from '../../api/accountApi';
 import { useGetCatalogQuery } from '../../api/catalogApi';
-import { LoadingState } from '../common/LoadingState';
-import { Screen } from '../common/Screen';
-import { UnavailableState } from '../common/UnavailableState';
+import { LoadingState } from './LoadingState';
+import { Screen } from './Screen';
+import { UnavailableState } from './UnavailableState';
 
 /**
  * Calls `renderScreen({ catalog, plan })` once both have loaded and the server
- * offers every one of `capabilities`. Until then it shows the reason under `title`.
+ * offers every one of the `capabilities` that `feature` needs. Until then it
+ * shows the reason under `title`.
  */
-export const VoiceCapabilityGate = ({ title, capabilities, renderScreen }) => {
-  const { t } = useTranslation('voice');
+export const CatalogGate = ({
+  title,
+  feature,
+  capabilities = [],
+  renderScreen,
+}) => {
+  const { t } = useTranslation('common');
   const accountQuery = useGetAccountQuery();
   const catalogQuery = useGetCatalogQuery();
   const account = accountQuery.data;
@@ -24,7 +30,7 @@ export const VoiceCapabilityGate = ({ title, capabilities, renderScreen }) => {
     return (
       <Screen title={title}>
         <LoadingState
-          errorTitle={t('voices.loadFailed')}
+          errorTitle={t('screenLoadFailed')}
           error={failedQueries[0]?.error}
           onRetry={() => failedQueries.forEach(query => query.refetch())}
         />
@@ -34,7 +40,7 @@ export const VoiceCapabilityGate = ({ title, capabilities, renderScreen }) => {
   if (!capabilities.every(capability => catalog.capabilities[capability])) {
     return (
       <Screen title={title}>
-        <UnavailableState feature="voice" />
+        <UnavailableState feature={feature} />
       </Screen>
     );
   }
