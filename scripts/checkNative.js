@@ -52,23 +52,30 @@ async function buildReleaseBundle(platform) {
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${PROJECT_DIRECTORY}`,
     `--assets-dest=${path.join(OUTPUT_DIRECTORY, `${platform}-assets`)}`,
   ]);
   return bundlePath;
 }
 
+/** Reads the module paths from Metro's source map, which has a section per module. */
+function listBundledModules(bundlePath) {
+  const { sections } = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
+  return sections
+    .flatMap(({ map }) => map.sources)
+    .map(sourcePath => path.relative(PROJECT_DIRECTORY, sourcePath));
+}
+
 function checkBundledModules(platform, bundlePath) {
-  const { sources } = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
-  const developmentModules = sources.filter(sourcePath =>
-    DEVELOPMENT_MODULE_PATTERN.test(sourcePath),
+  const modulePaths = listBundledModules(bundlePath);
+  const developmentModules = modulePaths.filter(modulePath =>
+    DEVELOPMENT_MODULE_PATTERN.test(modulePath),
   );
   if (developmentModules.length > 0) {
     throw new SetupError(
       `The ${platform} bundle contains ${developmentModules.join(', ')}.`,
     );
   }
-  console.log(`${platform}: ${sources.length} modules, none from dev/.`);
+  console.log(`${platform}: ${modulePaths.length} modules, none from dev/.`);
 }
 
 async function checkBytecodeSize(platform, bundlePath) {

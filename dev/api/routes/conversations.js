@@ -14,7 +14,7 @@ function buildConversation(user, conversation) {
     .replace(/[*`>|]/g, '')
     .replace(/\s+/g, ' ')
     .slice(0, PREVIEW_LENGTH);
-  return { ...conversation, preview };
+  return { ...conversation, preview, isTitlePending: false };
 }
 
 function buildConversationDetail(user, conversation) {
@@ -23,7 +23,6 @@ function buildConversationDetail(user, conversation) {
     ...buildConversation(user, conversation),
     documentName: documentId && findById(user.documents, documentId).fileName,
     nextMessageCost: getMessageCost(conversation),
-    isTitlePending: false,
   };
 }
 

@@ -12,6 +12,7 @@ function createReportRouter() {
     removeById(isMessage ? user.messages : user.creations, body.targetId);
     const report = {
       id: randomUUID(),
+      userId: user.id,
       note: null,
       status: 'open',
       createdAt: new Date(),
