@@ -60,6 +60,6 @@ CREATE TABLE rate_limit_counters (
     subject text NOT NULL,
     used_count bigint NOT NULL,
     expires_at timestamptz NOT NULL,
-    PRIMARY KEY (name, subject)
+    PRIMARY KEY (subject, name)
 );
 CREATE INDEX ON rate_limit_counters (expires_at);

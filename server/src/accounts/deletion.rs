@@ -8,11 +8,12 @@ use validator::{Validate, ValidationError};
 use super::{lock_account_exclusively, queries};
 use crate::{
     auth::{self, CurrentUser},
-    documents,
+    chat, creations, documents,
     http::{ApiError, ValidBody},
     jobs::{self, Job, JobHandler, JobKind, WorkerOptions},
+    media_files, rate_limits, reports,
     state::AppState,
-    teams,
+    teams, voices,
 };
 
 const CONFIRMATION_WORDS: [&str; 2] = ["DELETE", "حذف"];
@@ -70,9 +71,14 @@ pub fn start_workers(state: &AppState) {
 impl JobHandler for ErasureHandler {
     async fn run_job(&self, job: &Job) -> anyhow::Result<()> {
         let (state, user_id) = (&self.state, job.subject_id);
+        reports::erase_user_data(state, user_id).await?;
+        chat::erase_user_data(state, user_id).await?;
+        creations::erase_user_data(state, user_id).await?;
+        voices::erase_user_data(state, user_id).await?;
         documents::erase_user_data(state, user_id).await?;
+        rate_limits::erase_user_data(state, user_id).await?;
         // Last, because the rows above reference the files.
-        crate::media_files::erase_user_data(state, user_id).await
+        media_files::erase_user_data(state, user_id).await
     }
 }
 

@@ -14,7 +14,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{ExportArchive, load_account};
-use crate::{auth::CurrentUser, credits, documents, state::AppState};
+use crate::{auth::CurrentUser, chat, creations, credits, documents, state::AppState, voices};
 
 /// The writer waits once this much is unread, so a slow client costs bounded memory.
 const PIPE_BUFFER_BYTES: usize = 64 * 1024;
@@ -71,6 +71,9 @@ async fn write_archive(
     let account = load_account(&mut *state.pool.acquire().await?, user_id).await?;
     archive.write_json("account.json", &account).await?;
     write_credit_history(state, user_id, &mut archive).await?;
+    chat::export_user_data(state, user_id, &mut archive).await?;
+    creations::export_user_data(state, user_id, &mut archive).await?;
+    voices::export_user_data(state, user_id, &mut archive).await?;
     documents::export_user_data(state, user_id, &mut archive).await?;
     archive.finish().await
 }

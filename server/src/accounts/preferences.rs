@@ -7,11 +7,12 @@ use super::{Account, load_account, queries};
 use crate::{
     auth::CurrentUser,
     catalog::CATALOG,
-    http::{ApiError, ErrorBody, ErrorCode, ValidBody},
+    http::{ApiError, ErrorBody, ValidBody},
     locale::Locale,
     providers::ProviderError,
     rate_limits,
     state::AppState,
+    voices,
 };
 
 #[derive(Clone)]
@@ -79,6 +80,9 @@ pub async fn update_preferences(
     user: CurrentUser,
     ValidBody(changes): ValidBody<PreferenceChanges>,
 ) -> Result<Json<Account>, ApiError> {
+    if let Some(Some(voice_id)) = &changes.default_voice_id {
+        voices::resolve_voice(&state, &user, Some(voice_id)).await?;
+    }
     if let Some(instructions) = changes.get_custom_instructions()
         && !instructions.is_empty()
         && instructions != user.preferences.custom_instructions
@@ -96,24 +100,12 @@ async fn moderate_instructions(
     instructions: &str,
 ) -> Result<(), ApiError> {
     user.check_blocked_request_limit()?;
-    match state.providers.moderation.check_text(instructions).await {
-        Ok(()) => Ok(()),
-        Err(ProviderError::Blocked) => {
-            let mut connection = state.pool.acquire().await?;
-            rate_limits::record_blocked_request(&mut connection, user.id).await?;
-            Err(ApiError::new(
-                ErrorCode::ContentBlocked,
-                "moderation flagged customInstructions",
-            ))
-        }
-        Err(error) => {
-            tracing::warn!(%error, "moderation of customInstructions failed");
-            Err(ApiError::new(
-                ErrorCode::ProviderFailed,
-                "moderation failed",
-            ))
-        }
+    let verdict = state.providers.moderation.check_text(instructions).await;
+    if matches!(verdict, Err(ProviderError::Blocked)) {
+        let mut connection = state.pool.acquire().await?;
+        rate_limits::record_blocked_request(&mut connection, user.id).await?;
     }
+    Ok(verdict?)
 }
 
 /// Distinguishes `null`, which becomes `Some(None)`, from an omitted field.

@@ -71,7 +71,10 @@ impl Quota<'_> {
             Self::CodeRequests { address, .. } => ("code_requests", address.to_string()),
             Self::PasskeyChallenges(address) => ("passkey_challenges", address.to_string()),
         };
-        CounterKey { name, subject }
+        CounterKey {
+            name: name.to_owned(),
+            subject,
+        }
     }
 
     async fn record_use(self, connection: &mut PgConnection) -> sqlx::Result<queries::Increment> {
@@ -116,14 +119,19 @@ pub async fn reserve_vision_pages(
         return Ok(0);
     };
     let key = CounterKey {
-        name: "vision_pages",
-        subject: format!("{user_id}:{}", balance.period_id),
+        name: format!("vision_pages:{}", balance.period_id),
+        subject: user_id.to_string(),
     };
     let increment =
         queries::increment_counter(connection, &key, page_count as i64, balance.period_end).await?;
     let available_count =
         CATALOG.get_plan(balance.plan).vision_page_limit - increment.previous_count;
     Ok(page_count.min(available_count.max(0) as usize))
+}
+
+pub async fn erase_user_data(state: &AppState, user_id: Uuid) -> anyhow::Result<()> {
+    let mut connection = state.pool.acquire().await?;
+    Ok(queries::delete_counters(&mut connection, &user_id.to_string()).await?)
 }
 
 pub fn start_workers(state: &AppState) {

@@ -2,7 +2,8 @@ use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 
 pub struct CounterKey {
-    pub name: &'static str,
+    pub name: String,
+    /// A user id, an IP address or the hash of an email address.
     pub subject: String,
 }
 
@@ -46,6 +47,16 @@ pub async fn decrement_counter(
          WHERE name = $1 AND subject = $2 AND used_count > 0",
         key.name,
         key.subject,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub async fn delete_counters(connection: &mut PgConnection, subject: &str) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM rate_limit_counters WHERE subject = $1",
+        subject
     )
     .execute(connection)
     .await?;

@@ -14,10 +14,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 use webauthn_rs::{Webauthn, WebauthnBuilder};
 
-use crate::{
-    http::{ApiError, ErrorCode},
-    state::AppState,
-};
+use crate::{http::ApiError, state::AppState};
 
 #[derive(clap::Args)]
 pub struct PasskeySettings {
@@ -92,9 +89,6 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 fn get_webauthn(state: &AppState) -> Result<&Webauthn, ApiError> {
     match &state.authenticator.relying_party {
         Some(relying_party) => Ok(&relying_party.webauthn),
-        None => Err(ApiError::new(
-            ErrorCode::CapabilityUnavailable,
-            "PASSKEY_RP_ID is not set",
-        )),
+        None => Err(ApiError::capability_unavailable("passkeys")),
     }
 }
