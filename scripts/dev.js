@@ -121,6 +121,7 @@ runScript(async () => {
         createUser: stack.createUser,
         simulatedCapabilities: stack.backend.simulatedCapabilities,
       });
+      stack.mailbox.clearMessages();
     } else if (isFirstRun) {
       console.warn(
         "The database has accounts whose media is not in this checkout's .dev directory. For new test accounts, set DATABASE_URL in .env to an unused database name.",

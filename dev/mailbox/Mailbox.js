@@ -21,6 +21,10 @@ class Mailbox extends EventEmitter {
     this.emit('message', message);
   }
 
+  clearMessages() {
+    this.#messages = [];
+  }
+
   /** Returns the messages to `email`, or all messages, newest first. */
   listMessages(email) {
     return this.#messages.filter(({ to }) => !email || to === email);

@@ -89,6 +89,15 @@ test('quotes and cites the passage that answers the question', async () => {
   expect(text).toMatch(/The deposit is returned within 30 days.* \[3\]$/);
 });
 
+test('repeats the summary of a document when one is sent', async () => {
+  const { text } = await streamReply(
+    '<summary>\nA lease of eleven months.\n</summary>',
+    'Summarize this file',
+  );
+
+  expect(text).toContain('A lease of eleven months.');
+});
+
 test('ends a blocked reply with the content filter reason', async () => {
   providers.setBehavior('chat', 'blocked');
 

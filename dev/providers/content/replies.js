@@ -33,16 +33,20 @@ function findBestQuote(question, passages) {
 }
 
 /**
- * Returns a cited quote when `passages` (`{ citationIndex, text }`) has any
- * text, and otherwise the canned reply to `question`.
+ * Returns the document's `summary` or a cited quote from its `passages`
+ * (`{ citationIndex, text }`), and otherwise the canned reply to `question`.
  */
-function buildReply({ question, language, hasPhoto, passages }) {
+function buildReply({ question, language, hasPhoto, summary, passages }) {
+  const introduction = QUOTE_INTRODUCTIONS[language];
+  if (summary) {
+    return `${introduction}\n\n${summary}`;
+  }
   const quote = findBestQuote(question, passages);
   if (!quote) {
     return findConversation({ question, language, hasPhoto }).reply;
   }
   const { sentence, passage } = quote;
-  return `${QUOTE_INTRODUCTIONS[language]}\n\n${sentence} [${passage.citationIndex}]`;
+  return `${introduction}\n\n${sentence} [${passage.citationIndex}]`;
 }
 
 module.exports = { buildReply, splitSentences };

@@ -1,6 +1,7 @@
 const LANGUAGE_CODES = { English: 'en', Urdu: 'ur', 'Roman Urdu': 'ur-Latn' };
 const LANGUAGE_PATTERN = /^Reply language: (English|Urdu|Roman Urdu)/m;
 const PASSAGE_PATTERN = /<passage index="(\d+)"[^>]*>(.*?)<\/passage>/gs;
+const SUMMARY_PATTERN = /^<summary>\n(.*?)\n<\/summary>/ms;
 
 function getContentParts({ content }) {
   return typeof content === 'string'
@@ -22,6 +23,7 @@ function parseChatRequest({ messages }) {
     hasPhoto: messages
       .flatMap(getContentParts)
       .some(({ type }) => type === 'image_url'),
+    summary: instructions.match(SUMMARY_PATTERN)?.[1],
     passages: [...instructions.matchAll(PASSAGE_PATTERN)].map(
       ([, citationIndex, text]) => ({
         citationIndex: Number(citationIndex),
