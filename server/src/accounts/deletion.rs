@@ -11,7 +11,7 @@ use crate::{
     chat, creations, documents,
     http::{ApiError, ValidBody},
     jobs::{self, Job, JobHandler, JobKind, WorkerOptions},
-    media_files, rate_limits, reports,
+    media_files, prompts, rate_limits, reports,
     state::AppState,
     teams, voices,
 };
@@ -76,6 +76,7 @@ impl JobHandler for ErasureHandler {
         creations::erase_user_data(state, user_id).await?;
         voices::erase_user_data(state, user_id).await?;
         documents::erase_user_data(state, user_id).await?;
+        prompts::erase_user_data(state, user_id).await?;
         rate_limits::erase_user_data(state, user_id).await?;
         // Last, because the rows above reference the files.
         media_files::erase_user_data(state, user_id).await

@@ -14,7 +14,9 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{ExportArchive, load_account};
-use crate::{auth::CurrentUser, chat, creations, credits, documents, state::AppState, voices};
+use crate::{
+    auth::CurrentUser, chat, creations, credits, documents, prompts, state::AppState, voices,
+};
 
 /// The writer waits once this much is unread, so a slow client costs bounded memory.
 const PIPE_BUFFER_BYTES: usize = 64 * 1024;
@@ -75,6 +77,7 @@ async fn write_archive(
     creations::export_user_data(state, user_id, &mut archive).await?;
     voices::export_user_data(state, user_id, &mut archive).await?;
     documents::export_user_data(state, user_id, &mut archive).await?;
+    prompts::export_user_data(state, user_id, &mut archive).await?;
     archive.finish().await
 }
 

@@ -36,7 +36,7 @@ pub async fn redeem_receipt(
         return classify_duplicate(connection, receipt).await;
     }
     if receipt.plan > balance.plan || balance.has_ended() {
-        balance.start_next_period(connection).await?;
+        balance.start_next_period(connection, balance.now).await?;
     }
     Ok(Redemption::Accepted)
 }

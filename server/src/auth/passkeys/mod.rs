@@ -54,6 +54,12 @@ impl RelyingParty {
         let Some(rp_id) = &settings.passkey_rp_id else {
             return Ok(None);
         };
+        for origin in &settings.passkey_origins {
+            anyhow::ensure!(
+                matches!(origin.scheme(), "https" | "http" | "android"),
+                "PASSKEY_ORIGINS entry `{origin}` is neither a web nor an Android origin"
+            );
+        }
         let describe_error = || format!("PASSKEY_RP_ID `{rp_id}` is not a lowercase domain");
         let web_origin = Url::parse(&format!("https://{rp_id}")).with_context(describe_error)?;
         let builder = WebauthnBuilder::new(rp_id, &web_origin).with_context(describe_error)?;
