@@ -42,6 +42,8 @@ async function startServer({ binaryPath, settings, onLogEntry }) {
   const server = startProcess(binaryPath, ['serve'], {
     env: {
       ...settings,
+      // A configuration error is reported as its message, without a backtrace.
+      RUST_LIB_BACKTRACE: '0',
       // The listener's log entry announces the address, at any configured level.
       RUST_LOG: `${
         settings.RUST_LOG ?? 'info'
