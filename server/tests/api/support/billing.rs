@@ -3,6 +3,7 @@
 use chrono::{TimeDelta, Utc};
 use jsonwebtoken::{EncodingKey, Header};
 use khayal_server::{
+    accounts,
     credits::{self, Charge, ChargeOutcome, ChargeReason, IdempotencyKey, PaidRequest},
     http::ApiError,
 };
@@ -95,10 +96,15 @@ impl TestServer {
     /// Moves the user's sign-up, period and receipts into the past, so that the period has just
     /// ended.
     pub async fn end_period(&self, client: &TestClient) {
+        // Follows the server's lock order, so that it can run beside requests.
+        let mut transaction = self.pool.begin().await.unwrap();
+        accounts::lock_account_exclusively(&mut transaction, client.user_id)
+            .await
+            .unwrap();
         sqlx::query(
             "WITH shift AS (
                  SELECT greatest(period_end - now(), '0') + interval '1 millisecond' AS duration
-                 FROM balances WHERE user_id = $1
+                 FROM balances WHERE user_id = $1 FOR NO KEY UPDATE
              ), account AS (
                  UPDATE accounts SET created_at = created_at - duration FROM shift WHERE user_id = $1
              ), receipt AS (
@@ -107,8 +113,9 @@ impl TestServer {
              UPDATE balances SET period_end = period_end - duration FROM shift WHERE user_id = $1",
         )
         .bind(client.user_id)
-        .execute(&self.pool)
+        .execute(&mut *transaction)
         .await
         .unwrap();
+        transaction.commit().await.unwrap();
     }
 }

@@ -57,6 +57,10 @@ impl TestSettings {
         }
     }
 
+    pub fn get_variables(&self) -> &BTreeMap<String, String> {
+        &self.0
+    }
+
     /// Tests share one process environment, so the settings are passed as flags.
     pub fn build_arguments(&self) -> Vec<String> {
         self.0
