@@ -2,7 +2,7 @@
 :root {
   --inset-top: 50px;
   --inset-bottom: 34px;
-  --status-bar-padding: 6px 28px 0 38px;
+  --status-bar-margin: 32px;
 }
 
 /* A small Android phone with gesture navigation. */
@@ -10,7 +10,7 @@
   :root {
     --inset-top: 24px;
     --inset-bottom: 16px;
-    --status-bar-padding: 0 16px;
+    --status-bar-margin: 16px;
   }
 }
 
@@ -46,24 +46,17 @@ body > div[style*='safe-area-inset'] {
 .status-bar,
 .home-indicator {
   position: fixed;
-  color: white;
-  mix-blend-mode: difference;
+  /* Black over light content and white over dark content. */
+  backdrop-filter: blur(8px) grayscale(1) brightness(1.1) invert(1)
+    contrast(100);
   pointer-events: none;
 }
 
 .status-bar {
   inset: 0 0 auto;
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  box-sizing: border-box;
   height: var(--inset-top);
-  padding: var(--status-bar-padding);
-}
-
-.status-bar::before {
-  content: '9:41';
-  font: 15px Inter-SemiBold, sans-serif;
+  mask: url('./status-time.svg') left var(--status-bar-margin) top 58% no-repeat,
+    url('./status-icons.svg') right var(--status-bar-margin) top 58% no-repeat;
 }
 
 .home-indicator {
@@ -72,7 +65,6 @@ body > div[style*='safe-area-inset'] {
   width: 134px;
   height: 5px;
   border-radius: 3px;
-  background: currentColor;
 }
 
 video {

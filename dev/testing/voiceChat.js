@@ -44,11 +44,15 @@ export async function renderVoiceChat(options) {
       await device.emitMicrophoneLevels(SILENCE, 3000);
     },
 
+    /** Resolves with the time at which the last segment ended. */
     async finishAllSegments() {
       await waitForPlayback();
+      let endTime;
       while (device.getPlayingUri() !== null) {
+        endTime = Date.now();
         await device.finishPlayback();
       }
+      return endTime;
     },
 
     getTurnRequests: () =>

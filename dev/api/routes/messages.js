@@ -51,8 +51,8 @@ function createMessageRouter({ providers }) {
   );
 
   router.post('/messages/:id/regenerate', (request, response) => {
-    const { prompt } = findReply(request);
-    startReply(request, { prompt }).streamTo(response);
+    const { prompt, isSpoken } = findReply(request);
+    startReply(request, { prompt, isSpoken }).streamTo(response);
   });
 
   router.post('/messages/:id/edit', (request, response) => {

@@ -19,8 +19,13 @@ export function useVoiceConversation(existingId, voiceId) {
   const [id] = useState(() => existingId ?? generateUuid());
   const [isCreated, setIsCreated] = useState(existingId !== undefined);
 
+  const buildRequest = ({ file, failedReplyId, idempotencyKey }) =>
+    failedReplyId
+      ? { url: paths.regenerateReply(failedReplyId), idempotencyKey }
+      : { url: paths.voiceTurns(id), form: { file, voiceId }, idempotencyKey };
+
   /** Resolves with the final reply. */
-  const fetchReply = async ({ file, idempotencyKey }, signal, onAudio) => {
+  const fetchReply = async (submission, signal, onAudio) => {
     const uploadController = new AbortController();
     let replyId = null;
     // Once the turn is charged, the stream must deliver its final state.
@@ -35,11 +40,7 @@ export function useVoiceConversation(existingId, voiceId) {
       }
       const { message } = await dispatch(
         requestReply({
-          request: {
-            url: paths.voiceTurns(id),
-            form: { file, voiceId },
-            idempotencyKey,
-          },
+          request: buildRequest(submission),
           signal: uploadController.signal,
           onStart: ({ assistantMessage }) => {
             replyId = assistantMessage.id;

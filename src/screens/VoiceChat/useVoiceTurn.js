@@ -45,7 +45,7 @@ export function useVoiceTurn({
     maxDurationSeconds,
     onProgress: handleProgress,
     onFinish: file =>
-      sendEvent({ type: 'SUBMIT', submission: createSubmission(file) }),
+      sendEvent({ type: 'SUBMIT', submission: createSubmission({ file }) }),
     onError: error => sendEvent(buildFailEvent(error)),
   });
 
@@ -60,7 +60,7 @@ export function useVoiceTurn({
         signal,
         onPlay: () => sendUnlessAborted({ type: 'PLAY' }),
       });
-      sendUnlessAborted(buildReplyEvent(reply, submission));
+      sendUnlessAborted(buildReplyEvent(reply));
     } catch (error) {
       sendUnlessAborted(buildErrorEvent(error, submission));
     }

@@ -3,18 +3,21 @@ import { nanoid } from '@reduxjs/toolkit';
 import { ServiceError } from '../ServiceError';
 import { isRecordingRefused } from './recordingErrors';
 
-export const createSubmission = file => ({ file, idempotencyKey: nanoid() });
+/** `source` is `{ file }` to send a recording, or `{ failedReplyId }` to regenerate a reply. */
+export const createSubmission = source => ({
+  ...source,
+  idempotencyKey: nanoid(),
+});
 
 export const buildFailEvent = (error, retrySubmission) => ({
   type: 'FAIL',
   failure: { error, retrySubmission },
 });
 
-/** Returns the event that ends a turn whose `submission` produced `reply`. */
-export function buildReplyEvent(reply, submission) {
+/** Returns the event that ends a turn with `reply`. */
+export function buildReplyEvent(reply) {
   if (reply.status === 'failed') {
-    // The original idempotency key would return the same failed reply.
-    const retrySubmission = createSubmission(submission.file);
+    const retrySubmission = createSubmission({ failedReplyId: reply.id });
     return buildFailEvent({ code: 'reply_failed' }, retrySubmission);
   }
   if (reply.status === 'blocked') {
