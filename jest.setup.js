@@ -1,5 +1,6 @@
 import '@shopify/flash-list/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   ReanimatedLogLevel,
   configureReanimatedLogger,
@@ -17,5 +18,8 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 15_000 });
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+// The preset's font scale is 2, which selects the large-text layouts.
+Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
 
 global.XMLHttpRequest = NodeXMLHttpRequest;

@@ -113,7 +113,11 @@ const buildStyles = ({ spacing, radii, isUrdu }) =>
       columnGap: spacing.md,
     },
     name: { flexGrow: 1 },
-    price: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+    price: {
+      flexDirection: 'row',
+      alignItems: isUrdu ? 'center' : 'baseline',
+      gap: spacing.xs,
+    },
     details: { gap: isUrdu ? 0 : spacing.sm, paddingStart: 34 },
     benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     benefitText: { flex: 1 },

@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useDispatch } from 'react-redux';
 
 import { useDeleteAccountMutation } from '../../api/authApi';
@@ -30,7 +31,6 @@ const CONFIRMATION_WORDS = ['DELETE', 'حذف'];
 export const DeleteAccountRow = ({ isTeamOwner }) => {
   const { t } = useTranslation('account');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const manageSubscription = useManageSubscription();
 
   const closeSheet = () => setIsSheetVisible(false);
 
@@ -48,39 +48,55 @@ export const DeleteAccountRow = ({ isTeamOwner }) => {
         onClose={closeSheet}
         aria-label={t('deletion.title')}
       >
-        <SheetMessage
-          icon={Trash2}
-          tint="danger"
-          title={t('deletion.title')}
-          description={
-            isTeamOwner
-              ? t('deletion.ownerDescription')
-              : t('deletion.description')
-          }
-        />
-        <InlineAlert
-          tint="warning"
-          icon={TriangleAlert}
-          title={t('deletion.subscriptionWarning')}
-        >
-          <Touchable
-            role="link"
-            hitSlop={12}
-            onPress={manageSubscription}
-            style={styles.link}
-          >
-            <BilingualText
-              variant="small"
-              color="warning"
-              style={styles.linkText}
-            >
-              <TextSpan isUnderlined>{t('plans:manage')}</TextSpan>
-            </BilingualText>
-            <Icon icon={ExternalLink} size={14} color="warning" isMirrored />
-          </Touchable>
-        </InlineAlert>
+        <DeletionExplanation isTeamOwner={isTeamOwner} />
         <DeletionForm onCancel={closeSheet} />
       </BottomSheet>
+    </>
+  );
+};
+
+const DeletionExplanation = ({ isTeamOwner }) => {
+  const { t } = useTranslation('account');
+  const manageSubscription = useManageSubscription();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+
+  // The field and its button fit above the keyboard only without the details.
+  if (isKeyboardVisible) {
+    return <BilingualText variant="title">{t('deletion.title')}</BilingualText>;
+  }
+  return (
+    <>
+      <SheetMessage
+        icon={Trash2}
+        tint="danger"
+        title={t('deletion.title')}
+        description={
+          isTeamOwner
+            ? t('deletion.ownerDescription')
+            : t('deletion.description')
+        }
+      />
+      <InlineAlert
+        tint="warning"
+        icon={TriangleAlert}
+        title={t('deletion.subscriptionWarning')}
+      >
+        <Touchable
+          role="link"
+          hitSlop={12}
+          onPress={manageSubscription}
+          style={styles.link}
+        >
+          <BilingualText
+            variant="small"
+            color="warning"
+            style={styles.linkText}
+          >
+            <TextSpan isUnderlined>{t('plans:manage')}</TextSpan>
+          </BilingualText>
+          <Icon icon={ExternalLink} size={14} color="warning" isMirrored />
+        </Touchable>
+      </InlineAlert>
     </>
   );
 };

@@ -1,0 +1,72 @@
+import { expect, test } from '../support/fixtures';
+import { openSettingsRow } from '../support/settings';
+
+const MEMBER_NAMES = ['bilal', 'hina', 'danish.abdul.rehman.siddiqui.accounts'];
+
+test.use({ plan: 'business' });
+
+test('team owner', async ({
+  page,
+  user,
+  createUser,
+  openApp,
+  device,
+  language,
+  t,
+  captureScreen,
+}) => {
+  for (const name of MEMBER_NAMES) {
+    await user.addTeamMember(
+      await createUser({ email: `${name}@${language}.example.com` }),
+    );
+  }
+  await user.request('POST', '/team/invites', { email: 'sana@example.com' });
+  const pendingRoutes = [];
+  await page.route('**/api/team', route => pendingRoutes.push(route));
+  await openApp(user);
+  await openSettingsRow(page, t, t('team:title'));
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('team-loading');
+
+  await Promise.all(pendingRoutes.map(route => route.abort()));
+  await expect(page.getByText(t('team:loadError'))).toBeVisible();
+  await captureScreen('team-error');
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: t('retry') }).click();
+  await page.getByRole('textbox').fill('omar@example.com');
+  await captureScreen('team');
+
+  await device.updateControls({ isOffline: true });
+  await expect(page.getByRole('alert')).toHaveText(t('offline'));
+  await captureScreen('team-offline');
+
+  await device.updateControls({ isOffline: false });
+  await page
+    .getByRole('button', { name: t('team:invite.submit'), exact: true })
+    .click();
+  await expect(page.getByText(t('errors:seat_limit_reached'))).toBeVisible();
+  await captureScreen('team-seat-limit');
+
+  await page
+    .getByRole('button', { name: t('team:remove.label', { email: 'bilal' }) })
+    .click();
+  await expect(page.getByRole('dialog')).toBeInViewport();
+  await captureScreen('team-remove');
+});
+
+test('team member', async ({
+  page,
+  user,
+  createUser,
+  openApp,
+  t,
+  captureScreen,
+}) => {
+  const member = await createUser();
+  await user.addTeamMember(member);
+  await openApp(member);
+  await openSettingsRow(page, t, t('team:title'));
+  await expect(page.getByText(t('team:teamOwner'))).toBeVisible();
+  await captureScreen('team-member');
+});

@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  findButton,
+  getButton,
+  queryButton,
+} from '../../../dev/testing/queries';
+import { renderApp, renderScreen } from '../../../dev/testing/renderApp';
+
+async function pressVideoOnFreePlan() {
+  const app = await renderApp();
+  await screen.findByText('Free plan');
+  await app.user.press(getButton('Video'));
+  return app;
+}
+
+const receivePaymentRequired = ({ plan, code }) =>
+  renderScreen('CreditHistory', {
+    plan,
+    seed: ({ api, account }) => {
+      api.setCreditBalance(account.id, 1);
+      api.failRequests('GET /account/ledger', { status: 402, code });
+    },
+  });
+
+test('opens instead of Video Studio on the Free plan', async () => {
+  const { getCurrentRoute } = await pressVideoOnFreePlan();
+
+  expect(screen.getByText('Make videos with All-in-One')).toBeOnTheScreen();
+  expect(getCurrentRoute().name).toBe('Home');
+});
+
+test('leads to Plans', async () => {
+  const { user } = await pressVideoOnFreePlan();
+
+  await user.press(getButton('See plans'));
+
+  expect(await findButton('Get All-in-One')).toBeOnTheScreen();
+});
+
+test('closes on "Not now"', async () => {
+  const { user } = await pressVideoOnFreePlan();
+
+  await user.press(getButton('Not now'));
+
+  expect(queryButton('See plans')).toBeNull();
+});
+
+test.each([
+  ['insufficient_credits', 'Not enough credits'],
+  ['plan_required', 'Do more with a bigger plan'],
+])('opens when a request is refused with %s', async (code, expectedTitle) => {
+  await receivePaymentRequired({ plan: 'free', code });
+
+  expect(
+    await screen.findByRole('heading', { name: expectedTitle }),
+  ).toBeOnTheScreen();
+});
+
+test('offers the next plan to an All-in-One user', async () => {
+  await receivePaymentRequired({
+    plan: 'allinone',
+    code: 'insufficient_credits',
+  });
+
+  expect(
+    await screen.findByText('10,000 credits every month'),
+  ).toBeOnTheScreen();
+});
+
+test('shows only the reset date on Business', async () => {
+  await receivePaymentRequired({
+    plan: 'business',
+    code: 'insufficient_credits',
+  });
+
+  await findButton('Close');
+  expect(
+    screen.getByText(/^You have 1 credit left\. New credits arrive on \d+ \w+/),
+  ).toBeOnTheScreen();
+  expect(queryButton('See plans')).toBeNull();
+});
