@@ -3,11 +3,15 @@
 mod accounts;
 mod auth;
 mod catalog;
+mod creations;
 mod credits;
 mod documents;
+mod media_files;
 mod passkeys;
 mod prompts;
 mod provider_mock;
 mod rate_limits;
+mod reports;
 mod support;
 mod teams;
+mod voices;

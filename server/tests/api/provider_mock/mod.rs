@@ -1,6 +1,8 @@
 //! A scriptable HTTP server that speaks the provider protocol for every capability.
 
+mod audio;
 mod chat;
+mod diffusion;
 mod request;
 mod response;
 
@@ -18,7 +20,9 @@ use tokio::net::TcpListener;
 use tokio::sync::watch;
 use tokio_util::task::AbortOnDropHandle;
 
+pub use audio::*;
 pub use chat::*;
+pub use diffusion::*;
 pub use request::RecordedRequest;
 pub use response::{BodyPart, Gate, MockResponse};
 
@@ -29,6 +33,16 @@ const ROUTES: &[Route] = &[
     VISION_COMPLETION,
     MODERATION,
     GUARD_COMPLETION,
+    IMAGE_GENERATION,
+    VIDEO_SUBMISSION,
+    VIDEO_STATUS,
+    VIDEO_CONTENT,
+    VIDEO_DELETION,
+    SPEECH,
+    CLONED_SPEECH,
+    TRANSCRIPTION,
+    VOICE_REGISTRATION,
+    VOICE_DELETION,
 ];
 
 const WAIT_TIMEOUT: Duration = Duration::from_secs(30);

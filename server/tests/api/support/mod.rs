@@ -3,6 +3,7 @@
 mod billing;
 mod client;
 mod mailbox;
+mod recordings;
 mod response;
 mod server;
 mod settings;
@@ -15,6 +16,9 @@ use serde_json::Value;
 pub use billing::{build_receipt_claims, sign_receipt};
 pub use client::TestClient;
 pub use khayal_server::catalog::Plan;
+pub use recordings::{
+    build_noise_wav, build_silent_wav, build_speech_wav, build_video, convert_wav, probe_stream,
+};
 pub use response::{TestResponse, send_request};
 pub use server::{TestServer, start_test_server, start_test_server_with};
 pub use settings::RECEIPT_SECRET;

@@ -145,8 +145,12 @@ impl TestServer {
         sqlx::query(statement).execute(&self.pool).await.unwrap();
     }
 
+    pub fn get_media_directory(&self) -> PathBuf {
+        self.directory.path().join("media")
+    }
+
     pub fn list_media_files(&self) -> Vec<PathBuf> {
-        list_files(&self.directory.path().join("media"))
+        list_files(&self.get_media_directory())
     }
 }
 
