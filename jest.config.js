@@ -5,10 +5,8 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@reduxjs',
   '@shopify',
-  'devlop',
   'eventsource-parser',
   'immer',
-  'lowlight',
   'marked',
   'react-redux',
 ];

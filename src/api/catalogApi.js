@@ -7,7 +7,6 @@ const catalogApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getCatalog: build.query({
       query: () => paths.catalog,
-      providesTags: ['Catalog'],
     }),
   }),
 });

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { getPageItems } from '../api/pagination';
 
 /**
@@ -14,14 +14,7 @@ export const usePagedList = ({
   fetchNextPage,
   refetch,
 }) => {
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const items = useMemo(() => getPageItems(currentData), [currentData]);
-
-  const refresh = async () => {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  };
 
   const loadMore = () => {
     if (hasNextPage && !isFetching) {
@@ -33,8 +26,7 @@ export const usePagedList = ({
     items,
     isLoading: !currentData && isFetching,
     error: currentData || isFetching ? undefined : error,
-    isRefreshing,
-    refresh,
+    refresh: () => refetch(),
     isLoadingMore: isFetchingNextPage,
     loadMore,
   };

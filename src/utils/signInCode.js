@@ -1,14 +1,10 @@
 import { removeDirectionMarks } from './script';
 
+import { convertDigitsToAscii } from './digits';
+
 export const CODE_LENGTH = 6;
 
-const ARABIC_SCRIPT_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const WHOLE_CODE = new RegExp(`(?:\\d[\\s-]?){${CODE_LENGTH}}`);
-
-/** Both Arabic-script digit ranges start at a multiple of 16. */
-function convertDigitsToAscii(text) {
-  return text.replace(ARABIC_SCRIPT_DIGIT, digit => digit.charCodeAt(0) % 16);
-}
 
 function extractDigits(text) {
   return text.replace(/\D/g, '').slice(0, CODE_LENGTH);

@@ -47,7 +47,9 @@ export const AssistantMessage = memo(({ message, isLast }) => {
           {t('reply.stopped')}
         </BilingualText>
       )}
-      {message.audioUrl && <ReplayButton url={message.audioUrl} />}
+      {message.audioUrl && (
+        <ReplayButton key={message.id} url={message.audioUrl} />
+      )}
       {isLast && !isStreaming && (
         <View style={styles.actionRow}>
           {rowItems.map(({ label, icon, onPress }) => (

@@ -12,11 +12,19 @@ export const ReplyText = ({ reply, hasDocument, onCitationPress }) => {
 
   const renderCitation = useCallback(
     token => {
-      const citation = citations.find(
-        ({ citationIndex }) => citationIndex === token.citationIndex,
-      );
-      if (citation) {
-        return <CitationChip citation={citation} onPress={onCitationPress} />;
+      const chips = citations
+        .filter(({ citationIndex }) =>
+          token.citationIndexes.includes(citationIndex),
+        )
+        .map(citation => (
+          <CitationChip
+            key={citation.citationIndex}
+            citation={citation}
+            onPress={onCitationPress}
+          />
+        ));
+      if (chips.length > 0) {
+        return chips;
       }
       // Citations arrive with the end of the reply.
       return hasDocument && isStreaming ? null : (

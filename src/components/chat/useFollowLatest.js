@@ -42,8 +42,10 @@ export const useFollowLatest = () => {
       scrollState.contentHeight = nativeEvent.contentSize.height;
       scrollState.viewportHeight = nativeEvent.layoutMeasurement.height;
       const isAtEnd = getDistanceToEnd() <= END_TOLERANCE;
-      if (hasMovedBack !== isAtEnd) {
-        scrollState.isFollowing = isAtEnd;
+      if (hasMovedBack && !isAtEnd) {
+        scrollState.isFollowing = false;
+      } else if (!hasMovedBack && isAtEnd) {
+        scrollState.isFollowing = true;
       }
       updateJumpButton();
     },

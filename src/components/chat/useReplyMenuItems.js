@@ -3,6 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { refreshConversation } from '../../api/conversationsApi';
 import { removeCachedMessage } from '../../api/messagesApi';
 import { useNotices } from '../../context/NoticeContext';
 import { useReportSheet } from '../../context/ReportSheetContext';
@@ -21,6 +22,12 @@ export const useReplyMenuItems = reply => {
   const { isBusy, regenerateReply } = useChatActions();
   const getText = () => convertToPlainText(reply.text);
   const { copyItem, selectItem } = useTextMenuItems(getText);
+
+  const hideReply = () => {
+    dispatch(removeCachedMessage(reply));
+    // The Chat list's preview may quote the reply.
+    dispatch(refreshConversation(reply.conversationId));
+  };
 
   const replyItems = [
     {
@@ -41,7 +48,7 @@ export const useReplyMenuItems = reply => {
         openReportSheet({
           targetType: 'message',
           targetId: reply.id,
-          onReported: () => dispatch(removeCachedMessage(reply)),
+          onReported: hideReply,
         }),
     },
   ].filter(Boolean);

@@ -32,43 +32,46 @@ export const ConversationRow = memo(({ conversation, listActions }) => {
 
   return (
     <SwipeToDelete key={id} onDelete={findAction('delete').onPress}>
-      <Touchable
-        hasPressScale={false}
-        accessibilityActions={actions.map(({ name, label }) => ({
-          name,
-          label,
-        }))}
-        onAccessibilityAction={event =>
-          findAction(event.nativeEvent.actionName).onPress()
-        }
-        onPress={() =>
-          navigation.navigate('Chat', { conversationId: id, documentId })
-        }
-        onLongPress={event => openContextMenu({ items: actions, event })}
-        style={styles.row}
-        pressedStyle={styles.pressedRow}
-      >
-        <IconTile icon={FEATURE_ICONS[feature]} tint={feature} />
-        <View style={styles.texts}>
-          <View style={styles.titleLine}>
-            <View style={styles.title}>
-              <BilingualText variant="label" numberOfLines={1}>
-                {title}
+      {isSwiped => (
+        <Touchable
+          isDisabled={isSwiped}
+          hasPressScale={false}
+          accessibilityActions={actions.map(({ name, label }) => ({
+            name,
+            label,
+          }))}
+          onAccessibilityAction={event =>
+            findAction(event.nativeEvent.actionName).onPress()
+          }
+          onPress={() =>
+            navigation.navigate('Chat', { conversationId: id, documentId })
+          }
+          onLongPress={event => openContextMenu({ items: actions, event })}
+          style={styles.row}
+          pressedStyle={styles.pressedRow}
+        >
+          <IconTile icon={FEATURE_ICONS[feature]} tint={feature} />
+          <View style={styles.texts}>
+            <View style={styles.titleLine}>
+              <View style={styles.title}>
+                <BilingualText variant="label" numberOfLines={1}>
+                  {title}
+                </BilingualText>
+              </View>
+              <BilingualText variant="caption" color="textMuted">
+                {formatRelativeDate(updatedAt)}
               </BilingualText>
             </View>
-            <BilingualText variant="caption" color="textMuted">
-              {formatRelativeDate(updatedAt)}
+            <BilingualText
+              variant="small"
+              color={isUnsent ? 'danger' : 'textMuted'}
+              numberOfLines={1}
+            >
+              {isUnsent ? t('message.notSent') : preview}
             </BilingualText>
           </View>
-          <BilingualText
-            variant="small"
-            color={isUnsent ? 'danger' : 'textMuted'}
-            numberOfLines={1}
-          >
-            {isUnsent ? t('message.notSent') : preview}
-          </BilingualText>
-        </View>
-      </Touchable>
+        </Touchable>
+      )}
     </SwipeToDelete>
   );
 });

@@ -155,6 +155,22 @@ describe('LaTeX', () => {
   );
 });
 
+test.each([
+  ['[2]', [2]],
+  ['[1, 3]', [1, 3]],
+  ['[۱،۲]', [1, 2]],
+])('reads the citation marker %s', async (marker, citationIndexes) => {
+  const renderCitation = jest.fn(() => null);
+
+  await renderComponent(
+    <Markdown text={`Sixty days. ${marker}`} renderCitation={renderCitation} />,
+  );
+
+  expect(renderCitation).toHaveBeenCalledWith(
+    expect.objectContaining({ citationIndexes }),
+  );
+});
+
 describe('untrusted content', () => {
   test.each([
     'https://example.com',

@@ -83,6 +83,14 @@ describe('a reply', () => {
   });
 });
 
+test('a sent message opens in the prompt editor', async () => {
+  const { user } = await renderAnsweredChat();
+
+  await chooseMenuItem(user, QUESTION, 'Save as prompt');
+
+  expect(await screen.findByDisplayValue(QUESTION)).toBeOnTheScreen();
+});
+
 describe('editing', () => {
   test('replaces the last message and its reply', async () => {
     const { user } = await renderAnsweredChat();

@@ -16,6 +16,7 @@ import { ChatBody } from './ChatBody';
 import { EditComposer } from './EditComposer';
 import { MessageComposer } from './MessageComposer';
 import { useChatMessages } from './useChatMessages';
+import { useCostHint } from './useCostHint';
 import { useReplyAnnouncement } from './useReplyAnnouncement';
 import { useReplyRequests } from './useReplyRequests';
 
@@ -34,6 +35,10 @@ const ChatScreen = ({ navigation, route }) => {
   const [editedMessage, setEditedMessage] = useState(null);
   const [citation, setCitation] = useState(null);
   const [selectableText, setSelectableText] = useState(null);
+  const costHint = useCostHint({
+    conversation,
+    hasAttachment: Boolean(documentId || route.params?.photo),
+  });
   useReplyAnnouncement(chat);
 
   const isBusy =
@@ -41,7 +46,8 @@ const ChatScreen = ({ navigation, route }) => {
     Boolean(streamingReply) ||
     unsentMessages.some(({ status }) => status === 'sending');
   const lastTurnNumber = messages.at(-1)?.turnNumber;
-  const hasOneMessage = isNewConversation && unsentMessages.length === 1;
+  const hasOnlyOneUnsentMessage =
+    isNewConversation && unsentMessages.length === 1;
 
   const chatActions = useMemo(
     () => ({
@@ -53,7 +59,7 @@ const ChatScreen = ({ navigation, route }) => {
       selectText: setSelectableText,
       startEditing: setEditedMessage,
       discardUnsentMessage: ({ id }) => {
-        if (hasOneMessage) {
+        if (hasOnlyOneUnsentMessage) {
           navigation.setParams({ conversationId: undefined });
         }
         dispatch(removeUnsentMessage(id));
@@ -62,7 +68,7 @@ const ChatScreen = ({ navigation, route }) => {
     [
       dispatch,
       documentId,
-      hasOneMessage,
+      hasOnlyOneUnsentMessage,
       isBusy,
       lastTurnNumber,
       navigation,
@@ -88,13 +94,14 @@ const ChatScreen = ({ navigation, route }) => {
     <EditComposer
       key={editedMessage.id}
       message={editedMessage}
+      costHint={costHint}
       isBusy={isBusy}
       onSubmit={editMessage}
       onClose={() => setEditedMessage(null)}
     />
   ) : (
     <MessageComposer
-      conversation={conversation}
+      costHint={costHint}
       hasDocument={Boolean(documentId)}
       streamingReply={streamingReply}
       isBusy={isBusy}

@@ -86,6 +86,7 @@ describe('the composer', () => {
   test('does not render the message list while the user types', async () => {
     const { user } = await renderAnsweredChat();
     await findButton('Chat options');
+    await findButton('Dictate');
     const renderList = spyOnListRenders();
 
     await user.type(getComposer(), 'Thanks');
@@ -108,7 +109,38 @@ test.each([
   expect(await screen.findByText(text)).toHaveStyle({ writingDirection });
 });
 
+test.each([
+  ['en', 'کل WhatsApp پر رسید بھیج دینا۔', 'right'],
+  ['ur', 'Is it ready?', 'left'],
+])(
+  'under the %s UI, the composer aligns "%s" to the %s',
+  async (language, initialText, textAlign) => {
+    await renderScreen('Chat', { language, params: { initialText } });
+
+    expect(screen.getByDisplayValue(initialText)).toHaveStyle({ textAlign });
+  },
+);
+
 describe('a streaming reply', () => {
+  test('does not render the message list on a delta', async () => {
+    const { user, api } = await renderScreen('Chat');
+    const streamText = jest
+      .spyOn(api.providers, 'streamText')
+      .mockReturnValue(new Promise(() => {}));
+    await sendMessage(user, QUESTION);
+    await findButton('Chat options');
+    const [, , sendDelta] = streamText.mock.lastCall;
+    const renderList = spyOnListRenders();
+
+    for (let deltaCount = 1; deltaCount <= 20; deltaCount += 1) {
+      sendDelta(`word${deltaCount} `);
+      await screen.findByText(new RegExp(`word${deltaCount}$`));
+    }
+
+    // The refetches that follow the start of a reply may still render it.
+    expect(renderList.mock.calls.length).toBeLessThan(10);
+  });
+
   test('keeps its text when the user stops it', async () => {
     const { user } = await renderStreamingChat();
 

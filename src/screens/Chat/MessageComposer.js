@@ -1,7 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetCatalogQuery } from '../../api/catalogApi';
 import { useStopReplyMutation } from '../../api/messagesApi';
 import { AttachedDocument } from '../../components/chat/AttachedDocument';
 import { AttachedPhoto } from '../../components/chat/AttachedPhoto';
@@ -16,7 +15,7 @@ import { useDocumentAttachment } from './useDocumentAttachment';
  * a route parameter, which the Camera screen also sets.
  */
 export const MessageComposer = ({
-  conversation,
+  costHint,
   hasDocument,
   streamingReply,
   isBusy,
@@ -27,7 +26,6 @@ export const MessageComposer = ({
   const { params = {} } = useRoute();
   const { conversationId, initialText, photo, sendImmediately } = params;
   const { showErrorToast } = useNotices();
-  const { data: catalog } = useGetCatalogQuery();
   const [stopReply] = useStopReplyMutation();
   const [text, setText] = useDraft(getDraftKey(params));
   const [isAttaching, setIsAttaching] = useState(false);
@@ -59,20 +57,15 @@ export const MessageComposer = ({
     stopReply(streamingReply.id).unwrap().catch(showErrorToast);
   const setPhoto = newPhoto => navigation.setParams({ photo: newPhoto });
 
-  const cost =
-    photo || hasDocument
-      ? catalog?.costs.attachmentMessage
-      : conversation?.nextMessageCost;
-  const hasExtraCost = cost > catalog?.costs.chatMessage;
-  const subject = photo ? 'photo' : hasDocument && 'document';
-
   return (
     <>
       <AttachedDocument {...documentAttachment} />
       <Composer
         value={text}
-        placeholder={t(`composer.placeholders.${subject || 'message'}`)}
-        hint={hasExtraCost ? t('questionCost', { count: cost }) : undefined}
+        placeholder={t(
+          `composer.placeholders.${getSubject(photo, hasDocument)}`,
+        )}
+        hint={costHint}
         isSendDisabled={isBusy || documentAttachment.isPending}
         onChangeText={setText}
         onSend={handleSend}
@@ -99,4 +92,11 @@ export const MessageComposer = ({
 /** Prefilled text has its own key, so that it cannot overwrite the draft of a new chat. */
 function getDraftKey({ conversationId, documentId, initialText }) {
   return conversationId ?? documentId ?? (initialText ? 'prefilled' : 'new');
+}
+
+function getSubject(photo, hasDocument) {
+  if (photo) {
+    return 'photo';
+  }
+  return hasDocument ? 'document' : 'message';
 }

@@ -49,42 +49,46 @@ const ChatListScreen = ({ navigation }) => {
   };
 
   return (
-    <Screen
-      isTabRoot
-      title={t('common:tabs.Chats')}
-      headerActions={!hasNoChats && <Button size="small" {...newChatAction} />}
-      isScrollable={hasNoChats}
-      onRefresh={refresh}
-    >
-      {hasNoChats ? (
-        <EmptyState
-          icon={FEATURE_ICONS.chat}
-          title={t('empty.title')}
-          description={t('empty.description')}
-          action={newChatAction}
-        />
-      ) : (
-        <>
-          <View style={styles.search}>
-            <SearchField
-              value={searchText}
-              placeholder={t('search')}
-              maxLength={MAX_QUERY_CHARACTERS}
-              onChangeText={setSearchText}
-            />
-          </View>
-          <ConversationList
-            conversations={items}
-            listActions={listActions}
-            emptyState={renderListState()}
-            isLoadingMore={isLoadingMore}
-            onLoadMore={loadMore}
-            onRefresh={refresh}
+    <>
+      <Screen
+        isTabRoot
+        title={t('common:tabs.Chats')}
+        headerActions={
+          !hasNoChats && <Button size="small" {...newChatAction} />
+        }
+        isScrollable={hasNoChats}
+        onRefresh={refresh}
+      >
+        {hasNoChats ? (
+          <EmptyState
+            icon={FEATURE_ICONS.chat}
+            title={t('empty.title')}
+            description={t('empty.description')}
+            action={newChatAction}
           />
-        </>
-      )}
+        ) : (
+          <>
+            <View style={styles.search}>
+              <SearchField
+                value={searchText}
+                placeholder={t('search')}
+                maxLength={MAX_QUERY_CHARACTERS}
+                onChangeText={setSearchText}
+              />
+            </View>
+            <ConversationList
+              conversations={items}
+              listActions={listActions}
+              emptyState={renderListState()}
+              isLoadingMore={isLoadingMore}
+              onLoadMore={loadMore}
+              onRefresh={refresh}
+            />
+          </>
+        )}
+      </Screen>
       <ConversationSheets {...sheets} />
-    </Screen>
+    </>
   );
 };
 

@@ -1,3 +1,5 @@
+import { convertDigitsToAscii } from '../digits';
+
 const DISPLAY_MATH = /^ {0,3}(?:\$\$([^$]+)\$\$|\\\[([\s\S]+?)\\\]) *(?:\n|$)/;
 // Like a code fence, a delimiter on its own line holds the rest of the text until it is closed.
 const UNCLOSED_DISPLAY_MATH = /^ {0,3}(?:\$\$|\\\[) *(\n[^$]*)\$?$/;
@@ -6,7 +8,7 @@ const DELIMITED_MATH = /^(?:\$\$([^$]+)\$\$|\\\((.+?)\\\)|\\\[([\s\S]+?)\\\])/;
 // Pandoc's rule: no space inside either `$`, and no digit after the closing one.
 const DOLLAR_MATH = /^\$([^\s$](?:[^$\n]*[^\s$])?)\$(?!\d)/;
 const PRICE_WITHOUT_LATEX = /^\d[^\\^_{}=]*$/;
-const CITATION = /^\[(\d)\](?!\()/;
+const CITATION = /^\[[0-9۰-۹٠-٩](?:[,،] ?[0-9۰-۹٠-٩])*\](?!\()/;
 
 const getCapturedText = match => match.slice(1).find(Boolean).trim();
 
@@ -47,14 +49,20 @@ function matchDollarMath(source) {
   return match && !PRICE_WITHOUT_LATEX.test(match[1]) ? match : null;
 }
 
-/** `[2]` refers to the citation whose `citationIndex` is 2, if the reply has one. */
+/** `[2]` and `[1, 3]` refer to the reply's citations by their `citationIndex`. */
 const citation = {
   name: 'citation',
   level: 'inline',
   tokenizer: source => {
     const match = CITATION.exec(source);
     return match
-      ? { type: 'citation', raw: match[0], citationIndex: Number(match[1]) }
+      ? {
+          type: 'citation',
+          raw: match[0],
+          citationIndexes: convertDigitsToAscii(match[0])
+            .match(/\d/g)
+            .map(Number),
+        }
       : undefined;
   },
 };

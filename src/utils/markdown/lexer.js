@@ -1,4 +1,5 @@
 import { Marked } from 'marked';
+import { convertDigitsToAscii } from '../digits';
 import { MARKDOWN_EXTENSIONS } from './extensions';
 
 const LIST_MARKER = /^( *)([0-9۰-۹٠-٩]{1,3})[.۔](?= )/gm;
@@ -24,11 +25,6 @@ export function normalizeMarkdown(text) {
     .replace(/\r/g, ' ')
     .replace(
       LIST_MARKER,
-      (marker, indent, digits) => `${indent}${convertToAsciiDigits(digits)}.`,
+      (marker, indent, digits) => `${indent}${convertDigitsToAscii(digits)}.`,
     );
-}
-
-function convertToAsciiDigits(digits) {
-  // In all three scripts, the last hexadecimal digit of the code point is the value.
-  return digits.replace(/./g, digit => digit.charCodeAt(0) % 16);
 }
