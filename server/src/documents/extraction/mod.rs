@@ -13,7 +13,7 @@ pub use self::{
     plain_text::clean_text,
 };
 use super::DocumentErrorCode;
-use crate::catalog::CATALOG;
+use crate::{catalog::CATALOG, language::split_pages};
 
 /// The text of a page, or `None` if the page must be read from its image.
 pub type PageText = Option<String>;
@@ -56,7 +56,7 @@ fn extract_pages(content: Vec<u8>) -> ExtractionResult {
     if text.chars().count() > limits.document_pages * limits.document_page_characters {
         return Err(DocumentErrorCode::TooManyPages);
     }
-    let pages = plain_text::split_pages(&text, limits.document_page_characters);
+    let pages = split_pages(&text, limits.document_page_characters);
     Ok(pages
         .into_iter()
         .map(|page| Some(page.to_owned()))

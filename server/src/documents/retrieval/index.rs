@@ -2,17 +2,27 @@
 
 use super::{
     bm25::Bm25Index,
-    chunking::{Passage, split_chunks},
     terms::{AnalyzedText, TermKind},
-    truncate_text,
 };
-use crate::documents::model::DocumentPage;
+use crate::{
+    documents::model::DocumentPage,
+    language::{split_into_chunks, truncate_text},
+};
 
 pub const MAX_PASSAGE_COUNT: usize = 5;
+const MAX_CHUNK_CHARACTERS: usize = 1200;
+const MAX_OVERLAP_CHARACTERS: usize = 200;
 /// Shared among the named pages when they are sent whole.
 const MAX_WHOLE_PAGE_CHARACTERS: usize = 12_000;
 const SAMPLE_CHUNK_COUNT: usize = 20;
 const SAMPLE_CHUNK_CHARACTERS: usize = 200;
+
+/// A substring of one page's text.
+#[derive(Clone, Debug, PartialEq)]
+pub struct Passage {
+    pub page_number: i32,
+    pub text: String,
+}
 
 pub struct DocumentIndex {
     pub pages: Vec<DocumentPage>,
@@ -22,7 +32,7 @@ pub struct DocumentIndex {
 
 impl DocumentIndex {
     pub fn new(pages: Vec<DocumentPage>) -> Self {
-        let chunks: Vec<Passage> = pages.iter().flat_map(split_chunks).collect();
+        let chunks: Vec<Passage> = pages.iter().flat_map(split_page).collect();
         let analyzed_chunks: Vec<_> = chunks
             .iter()
             .map(|chunk| AnalyzedText::new(&chunk.text))
@@ -93,6 +103,15 @@ impl DocumentIndex {
             .collect();
         excerpts.join("\n")
     }
+}
+
+fn split_page(page: &DocumentPage) -> impl Iterator<Item = Passage> {
+    split_into_chunks(&page.text, MAX_CHUNK_CHARACTERS, MAX_OVERLAP_CHARACTERS)
+        .into_iter()
+        .map(|text| Passage {
+            page_number: page.page_number,
+            text,
+        })
 }
 
 #[cfg(test)]

@@ -1,7 +1,6 @@
 //! Selects the parts of a document that are sent to the chat provider with a question.
 
 mod bm25;
-mod chunking;
 mod index;
 mod index_cache;
 mod intent;
@@ -12,7 +11,7 @@ mod terms;
 use uuid::Uuid;
 
 use self::index::MAX_PASSAGE_COUNT;
-pub use self::{chunking::Passage, index_cache::IndexCache};
+pub use self::{index::Passage, index_cache::IndexCache};
 use crate::state::AppState;
 
 pub struct DocumentQuestion<'a> {
@@ -70,10 +69,4 @@ pub async fn retrieve_context(
         passages: index.search_passages(&query),
         summary,
     })
-}
-
-fn truncate_text(text: &str, max_characters: usize) -> &str {
-    text.char_indices()
-        .nth(max_characters)
-        .map_or(text, |(byte_offset, _)| &text[..byte_offset])
 }

@@ -2,9 +2,9 @@
 
 use std::time::Duration;
 
-use super::{DocumentQuestion, index::DocumentIndex, truncate_text};
+use super::{DocumentQuestion, index::DocumentIndex};
 use crate::{
-    language::{ReplyLanguage, detect_language},
+    language::{ReplyLanguage, detect_language, truncate_text},
     providers::{ChatMessage, ChatProvider},
 };
 

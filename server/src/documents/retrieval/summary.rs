@@ -2,12 +2,11 @@
 
 use anyhow::ensure;
 use futures::future::try_join_all;
-use text_splitter::TextSplitter;
 use uuid::Uuid;
 
-use super::truncate_text;
 use crate::{
     documents::{model::DocumentPage, queries},
+    language::{split_into_chunks, truncate_text},
     providers::{ChatMessage, ChatProvider},
     state::AppState,
 };
@@ -46,13 +45,9 @@ pub async fn load_summary(
 }
 
 async fn summarize_sections(provider: &ChatProvider, text: String) -> anyhow::Result<String> {
-    let sections: Vec<String> = tokio::task::spawn_blocking(move || {
-        TextSplitter::new(MAX_SECTION_CHARACTERS)
-            .chunks(&text)
-            .map(String::from)
-            .collect()
-    })
-    .await?;
+    let sections =
+        tokio::task::spawn_blocking(move || split_into_chunks(&text, MAX_SECTION_CHARACTERS, 0))
+            .await?;
     let mut summaries = Vec::new();
     for batch in sections.chunks(BATCH_SECTION_COUNT) {
         let requests = batch

@@ -17,7 +17,8 @@ const MAX_RUN_BACKWARD_JUMP_EM: f64 = 1.5;
 /// Splits `clusters`, given in content-stream order, into lines in the same order.
 pub fn split_lines(clusters: Vec<Cluster>) -> Vec<Vec<Cluster>> {
     let mut lines: Vec<Line> = Vec::new();
-    // A mark is positioned away from its letter, so it follows the next cluster that advances.
+    // A mark's position does not identify its letter. In visual order, an Urdu mark precedes its
+    // letter and any other mark follows it.
     let mut pending_marks = Vec::new();
     for cluster in clusters {
         if cluster.is_mark() {

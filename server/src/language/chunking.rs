@@ -1,30 +1,20 @@
-//! Splits pages into the chunks that are searched, sent to the provider and cited.
+//! Splits long text into chunks of bounded size.
 
 use text_splitter::{ChunkConfig, TextSplitter};
 
-use crate::documents::model::DocumentPage;
-
-const MAX_CHUNK_CHARACTERS: usize = 1200;
-const MAX_OVERLAP_CHARACTERS: usize = 200;
-
-/// A substring of one page's text.
-#[derive(Clone, Debug, PartialEq)]
-pub struct Passage {
-    pub page_number: i32,
-    pub text: String,
-}
-
-/// Splits `page` between paragraphs where they fit a chunk, and otherwise between sentences.
-pub fn split_chunks(page: &DocumentPage) -> Vec<Passage> {
-    let config = ChunkConfig::new(MAX_CHUNK_CHARACTERS)
-        .with_overlap(MAX_OVERLAP_CHARACTERS)
-        .expect("MAX_OVERLAP_CHARACTERS is below MAX_CHUNK_CHARACTERS");
+/// Returns substrings of `text`, split between paragraphs where they fit and otherwise between
+/// sentences. Panics unless `max_overlap_characters` is below `max_characters`.
+pub fn split_into_chunks(
+    text: &str,
+    max_characters: usize,
+    max_overlap_characters: usize,
+) -> Vec<String> {
+    let config = ChunkConfig::new(max_characters)
+        .with_overlap(max_overlap_characters)
+        .expect("max_overlap_characters is below max_characters");
     TextSplitter::new(config)
-        .chunks(&page.text)
-        .map(|chunk| Passage {
-            page_number: page.page_number,
-            text: chunk.to_owned(),
-        })
+        .chunks(text)
+        .map(String::from)
         .collect()
 }
 
@@ -35,15 +25,10 @@ mod tests {
     use super::*;
     use crate::property_testing::build_seeded_config;
 
+    const MAX_CHUNK_CHARACTERS: usize = 1200;
+
     fn split_text(text: &str) -> Vec<String> {
-        let page = DocumentPage {
-            page_number: 1,
-            text: text.to_owned(),
-        };
-        split_chunks(&page)
-            .into_iter()
-            .map(|chunk| chunk.text)
-            .collect()
+        split_into_chunks(text, MAX_CHUNK_CHARACTERS, 200)
     }
 
     #[test]
