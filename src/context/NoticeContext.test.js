@@ -47,7 +47,7 @@ test('runs the action of a notification and hides it', async () => {
     }),
   );
 
-  await fireEvent.press(getButton('Watch'));
+  await fireEvent.press(screen.getByText('Watch'));
 
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Your video is ready')).toBeNull();

@@ -12,7 +12,6 @@ export const VideoView = ({
   style,
   resizeMode = 'contain',
   isPaused,
-  onLoad,
   onProgress,
   onEnd,
   onError,
@@ -35,7 +34,6 @@ export const VideoView = ({
       paused={isPaused}
       ignoreSilentSwitch="ignore"
       progressUpdateInterval={PROGRESS_INTERVAL_MS}
-      onLoad={({ duration }) => onLoad({ durationSeconds: duration })}
       onProgress={({ currentTime }) =>
         onProgress({ positionSeconds: currentTime })
       }

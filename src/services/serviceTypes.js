@@ -158,7 +158,6 @@
  * @property {string} uri
  * @property {'contain' | 'cover'} resizeMode
  * @property {boolean} isPaused
- * @property {(video: { durationSeconds: number }) => void} onLoad
  * @property {(progress: { positionSeconds: number }) => void} onProgress
  * @property {() => void} onEnd
  * @property {(error: Error) => void} onError

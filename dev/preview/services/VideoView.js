@@ -9,7 +9,6 @@ export const VideoView = ({
   style,
   resizeMode = 'contain',
   isPaused,
-  onLoad,
   onProgress,
   onEnd,
   onError,
@@ -48,9 +47,6 @@ export const VideoView = ({
         className={`video-${resizeMode}`}
         src={uri}
         playsInline
-        onLoadedData={({ target }) =>
-          onLoad({ durationSeconds: target.duration })
-        }
         onTimeUpdate={({ target }) =>
           onProgress({ positionSeconds: target.currentTime })
         }
