@@ -6,23 +6,24 @@ use regex::Regex;
 
 use super::{ReplyLanguage, normalize_text};
 
-const LANGUAGE_NAME: &str = r"\b(?:
-    (?<roman_urdu> roman (?:\s urdu | \s english)? | رومن (?:\s اردو)? )
+const LANGUAGE_NAME: &str = r"(?:
+    (?<roman_urdu> roman \s (?:urdu|english) | رومن (?:\s اردو)? )
   | (?<urdu> urdu | اردو )
   | (?<english> english | angre[zj]i | angraizi | انگریزی | انگلش )
-)\b";
+)";
 
 /// In these patterns, `<name>` stands for [`LANGUAGE_NAME`]. A name alone is not a request:
 /// "how can I improve my English" has a language as its subject.
 const REQUEST_PATTERNS: [&str; 6] = [
-    // "translate this to English", "explain it in simple Urdu, please"
-    r"\b(?:translate|convert|switch) \b [^.?!\n]{0,200}? \b(?:to|into|in) \s (?:\w+ \s)?? <name>",
+    // "translate this to English"
+    r"\b(?:translate|convert) \b [^.?!\n]{0,200}? \b(?:to|into|in) \s (?:\w+ \s)?? <name>",
+    // "can you explain it in simple Urdu"
     r"(?:^|[.,?!:\n] \s* | \b(?:please|pls|plz|you|now|and|but|just|always|only|kindly) \s)
       (?:reply|answer|respond|write|rewrite|draft|explain|describe|summari[sz]e|say|speak|talk|tell|give)
       \b [^.?!\n]{0,200}? \b in \s (?:(?:simple|easy|plain|formal) \s)? <name>
       \s* (?:$|[^\w\s]|\n|(?:please|pls|plz|only|language|script|from|for|about|on|to|with|and|how|what|why)\b)",
-    // "in Urdu please", "English only"
-    r"(?:^|[.,?!(\n]) \s* (?:(?:please|now|only) \s)? (?:in \s)? <name>
+    // "English only", "switch to Urdu", "what is inflation? In Urdu please"
+    r"(?:^ (?:switch \s to \s)? | (?:^|[.,?!(\n]) \s* (?:(?:please|now|only) \s)? in \s) <name>
       (?:\s (?:me|mein|main|mai|میں))? (?:,? \s (?:please|pls|plz|only))? [\s.!)۔]* $",
     // "English mein likho", "urdu me jawab do"
     r"<name> \s (?:zaban \s)? (?:me|mein|main|mai|may|mn|men|m|ma) \b [^.?!\n]{0,60}?
@@ -35,18 +36,19 @@ const REQUEST_PATTERNS: [&str; 6] = [
     r"<name> \s (?:tarjuma|translation|ترجمہ)",
 ];
 
-static REQUESTS: LazyLock<Vec<Regex>> = LazyLock::new(|| {
-    let compile_pattern = |pattern: &&str| {
-        // The patterns match normalized text, so their Urdu words are normalized too.
-        let pattern = normalize_text(&pattern.replace("<name>", LANGUAGE_NAME));
-        Regex::new(&format!("(?x){pattern}")).expect("the pattern is valid")
-    };
-    REQUEST_PATTERNS.iter().map(compile_pattern).collect()
+static NAME_MENTION: LazyLock<Regex> = LazyLock::new(|| compile_pattern(LANGUAGE_NAME));
+static REQUESTS: LazyLock<[Regex; REQUEST_PATTERNS.len()]> = LazyLock::new(|| {
+    let whole_name = format!(r"\b{LANGUAGE_NAME}\b");
+    REQUEST_PATTERNS.map(|pattern| compile_pattern(&pattern.replace("<name>", &whole_name)))
 });
 
 /// Returns the language in which `text` explicitly asks to be answered.
 pub fn detect_requested_language(text: &str) -> Option<ReplyLanguage> {
     let text = normalize_text(text);
+    // Most messages name no language, and word boundaries are slow to match in non-ASCII text.
+    if !NAME_MENTION.is_match(&text) {
+        return None;
+    }
     let captures = REQUESTS
         .iter()
         .find_map(|request| request.captures(text.trim()))?;
@@ -57,6 +59,11 @@ pub fn detect_requested_language(text: &str) -> Option<ReplyLanguage> {
     ]
     .into_iter()
     .find_map(|(group_name, language)| captures.name(group_name).and(Some(language)))
+}
+
+/// The pattern matches normalized text, so its Urdu words are normalized too.
+fn compile_pattern(pattern: &str) -> Regex {
+    Regex::new(&format!("(?x){}", normalize_text(pattern))).expect("the pattern is valid")
 }
 
 #[cfg(test)]
@@ -116,6 +123,9 @@ mod tests {
             None,
             &[
                 "How can I improve my English?",
+                "How do I switch my keyboard to Urdu?",
+                "Convert 49 to Roman numerals",
+                "mera timetable banao: Maths, Physics, English",
                 "Write about romanticism in Urdu poetry",
                 "Why did Iqbal write in Urdu?",
                 "english mein baat karna kaise seekhun",

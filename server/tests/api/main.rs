@@ -3,6 +3,7 @@
 mod accounts;
 mod auth;
 mod catalog;
+mod chat;
 mod creations;
 mod credits;
 mod documents;

@@ -3,7 +3,7 @@
 use std::time::Duration;
 
 use anyhow::Context;
-use futures::channel::mpsc;
+use futures::{TryFutureExt, channel::mpsc};
 use tokio::{time::timeout, try_join};
 
 use super::{
@@ -83,14 +83,8 @@ async fn stream_content(
     draft: &mut ReplyDraft,
 ) -> anyhow::Result<()> {
     // The provider's body is first read after this join, so no text can precede the verdict.
-    let ((), stream) = try_join!(check_prompt(state, job), async {
-        let document = retrieve_document_context(state, job).await?;
-        let messages = build_messages(state, job, document.as_ref()).await?;
-        draft.passages = document
-            .map(|document| document.passages)
-            .unwrap_or_default();
-        Ok(open_provider_stream(state, job, messages).await?)
-    })?;
+    let prompt_check = state.providers.moderation.check_text(&job.prompt.text);
+    let ((), stream) = try_join!(prompt_check.err_into(), request_reply(state, job, draft))?;
 
     let Some(voice) = &job.prompt.voice else {
         return Ok(publish_text(stream, publisher, None).await?);
@@ -109,15 +103,22 @@ async fn stream_content(
     Ok(())
 }
 
-async fn check_prompt(state: &AppState, job: &ReplyJob) -> anyhow::Result<()> {
-    let moderation = &state.providers.moderation;
-    moderation.check_text(&job.prompt.text).await?;
+async fn request_reply(
+    state: &AppState,
+    job: &ReplyJob,
+    draft: &mut ReplyDraft,
+) -> anyhow::Result<ChatStream> {
+    // Not concurrent with the request: the check may need the vision permit that a stream holds.
     if let Some(file_name) = &job.prompt.attachment_file_name {
-        moderation
-            .check_image(&state.media.read(file_name).await?)
-            .await?;
+        let photo = state.media.read(file_name).await?;
+        state.providers.moderation.check_image(&photo).await?;
     }
-    Ok(())
+    let document = retrieve_document_context(state, job).await?;
+    let messages = build_messages(state, job, document.as_ref()).await?;
+    draft.passages = document
+        .map(|document| document.passages)
+        .unwrap_or_default();
+    Ok(open_provider_stream(state, job, messages).await?)
 }
 
 async fn retrieve_document_context(

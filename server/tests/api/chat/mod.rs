@@ -1,0 +1,27 @@
+mod charging;
+mod conversations;
+mod documents;
+mod editing;
+mod history;
+mod isolation;
+mod moderation;
+mod photos;
+mod provider_failures;
+mod provider_requests;
+mod recovery;
+mod regeneration;
+mod reply_language;
+mod reply_stream;
+mod reports;
+mod resuming;
+mod search;
+mod sending;
+mod speech;
+mod stopping;
+mod test_chat;
+mod titles;
+mod user_data;
+mod voice_turns;
+
+pub use reply_stream::{ReplyEvents, ReplyStream};
+pub use test_chat::{TestChat, read_reply, start_test_chat, start_test_chat_with};
