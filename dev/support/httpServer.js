@@ -10,6 +10,9 @@ const LOOPBACK_ADDRESS = '127.0.0.1';
  */
 async function startHttpServer(app, { port = 0, tls } = {}) {
   const server = tls ? https.createServer(tls, app) : http.createServer(app);
+  // After a blocked event loop, an idle timeout would reset a connection that a
+  // client in the same process has already reused.
+  server.keepAliveTimeout = 0;
   await once(server.listen(port, LOOPBACK_ADDRESS), 'listening');
   const protocol = tls ? 'https' : 'http';
 
