@@ -2,7 +2,7 @@ const { randomUUID } = require('node:crypto');
 const { Router } = require('express');
 
 const { buildPage, findById, removeById } = require('../http');
-const { getMessageCost, listMessages } = require('../replies');
+const { getMessageCost, listMessages } = require('../messages');
 
 const PREVIEW_LENGTH = 120;
 

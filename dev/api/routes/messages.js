@@ -1,10 +1,11 @@
 const path = require('node:path');
 const { Router } = require('express');
 
+const { Reply } = require('../Reply');
 const { runIdempotently } = require('../credits');
 const { buildPage, findById, parseUpload, requireFound } = require('../http');
 const { addMediaFile } = require('../media');
-const { Reply, buildPrompt, listMessages } = require('../replies');
+const { buildPrompt, listMessages } = require('../messages');
 const { transcribeRecording } = require('./voices');
 
 function findReply({ user, params }) {

@@ -1,62 +1,11 @@
-const { randomUUID } = require('node:crypto');
 const { EventEmitter } = require('node:events');
 
-const { costs } = require('../../server/data/catalog.json');
 const { findConversation } = require('../providers/content/conversations');
 const { buildReply, splitSentences } = require('../providers/content/replies');
 const { chargeCredits, getBalance, refundCharge } = require('./credits');
 const { findById } = require('./http');
 const { addSpeechFile } = require('./media');
-
-const ROMAN_URDU_PATTERN = /\b(mujhe|hai|hain|mein|kya|kaise)\b/i;
-
-function selectReplyLanguage({ preferences }, text) {
-  if (preferences.replyLanguage !== 'auto') {
-    return preferences.replyLanguage;
-  }
-  if (/\p{Script=Arabic}/u.test(text)) {
-    return 'ur';
-  }
-  return ROMAN_URDU_PATTERN.test(text) ? 'ur-Latn' : 'en';
-}
-
-function listMessages(user, conversationId) {
-  return user.messages
-    .filter(message => message.conversationId === conversationId)
-    .sort((first, second) => second.turnNumber - first.turnNumber);
-}
-
-function buildMessage(fields) {
-  return {
-    id: randomUUID(),
-    promptId: null,
-    attachmentUrl: null,
-    audioUrl: null,
-    citations: [],
-    hidden: false,
-    errorCode: null,
-    createdAt: new Date(),
-    ...fields,
-  };
-}
-
-/** Builds a user message, in a new turn unless `fields` has a `turnNumber`. */
-function buildPrompt(user, fields) {
-  const [lastMessage] = listMessages(user, fields.conversationId);
-  return buildMessage({
-    role: 'user',
-    status: 'done',
-    turnNumber: (lastMessage?.turnNumber ?? 0) + 1,
-    language: selectReplyLanguage(user, fields.text),
-    ...fields,
-  });
-}
-
-function getMessageCost({ kind }) {
-  return kind === 'document' || kind === 'photo'
-    ? costs.attachmentMessage
-    : costs.chatMessage;
-}
+const { buildMessage, getMessageCost } = require('./messages');
 
 function listPassages(user, { documentId }) {
   const pageTexts = documentId
@@ -213,4 +162,4 @@ class Reply extends EventEmitter {
   }
 }
 
-module.exports = { Reply, buildPrompt, getMessageCost, listMessages };
+module.exports = { Reply };
