@@ -29,8 +29,9 @@ async function createCreations({ user }) {
   return { id: image.id, fileName: image.fileUrl.split('/').at(-1) };
 }
 
-function createPrompt({ user }) {
-  return user.request('POST', '/prompts', PROMPT);
+async function createPrompt({ user }) {
+  const { id } = await user.request('POST', '/prompts', PROMPT);
+  return { id };
 }
 
 function createVoice({ user }) {
