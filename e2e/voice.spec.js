@@ -1,12 +1,8 @@
 import { CONVERSATIONS } from '../dev/providers/content/conversations';
 import { renderSpeech } from '../dev/providers/content/speech';
 import { expect, test } from './support/fixtures';
-import {
-  getButton,
-  openCloneForm,
-  openVoiceChat,
-  uploadSample,
-} from './support/voice';
+import { getButton } from './support/locators';
+import { openCloneForm, openVoiceChat, uploadSample } from './support/voice';
 
 const SPOKEN_TURN = CONVERSATIONS.lahore.ur;
 const HOLD_DURATION_MS = 3000;

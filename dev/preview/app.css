@@ -47,8 +47,7 @@ body > div[style*='safe-area-inset'] {
 .home-indicator {
   position: fixed;
   /* Black over light content and white over dark content. */
-  backdrop-filter: blur(8px) grayscale(1) brightness(1.1) invert(1)
-    contrast(100);
+  backdrop-filter: grayscale(1) brightness(1.1) invert(1) contrast(100);
   pointer-events: none;
 }
 

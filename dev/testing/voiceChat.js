@@ -1,14 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { CONVERSATIONS } from '../providers/content/conversations';
+import { findButton } from './queries';
 import { renderScreen } from './renderApp';
 import { SILENCE, SPEECH } from './soundLevels';
 
 export const SPOKEN_TURN = CONVERSATIONS.lahore.en;
 
 export const VOICE_TURN_ROUTE = 'POST /conversations/:id/voice-turns';
-
-export const findButton = name => screen.findByRole('button', { name });
 
 /** Opens Voice Chat, and adds the actions of a speaker to the result of `renderScreen`. */
 export async function renderVoiceChat(options) {

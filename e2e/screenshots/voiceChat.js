@@ -1,7 +1,9 @@
 import { CONVERSATIONS } from '../../dev/providers/content/conversations';
 import { expect, test } from '../support/fixtures';
-import { getButton, openVoiceChat } from '../support/voice';
+import { getButton } from '../support/locators';
+import { openVoiceChat } from '../support/voice';
 
+const TAP_DURATION_MS = 150;
 const HOLD_DURATION_MS = 2000;
 
 const speakWhileHolding = (page, t) =>
@@ -54,7 +56,9 @@ test('voice chat failures', async ({
   const getFailure = code =>
     page.getByText(t(`voice:chat.failures.${code}.title`));
   await openVoiceChat(page, t);
-  await getButton(page, t('voice:chat.holdToTalk')).click();
+  await getButton(page, t('voice:chat.holdToTalk')).click({
+    delay: TAP_DURATION_MS,
+  });
   await expect(getFailure('recording_too_short')).toBeVisible();
   await captureScreen('voice-chat-hint');
 

@@ -1,10 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import {
-  getButton,
-  openCloneForm,
-  openVoiceStudio,
-  uploadSample,
-} from '../support/voice';
+import { getButton } from '../support/locators';
+import { openCloneForm, openVoiceStudio, uploadSample } from '../support/voice';
 
 const SAMPLE_TEXTS = {
   en: {
@@ -112,7 +108,7 @@ test('clone a voice', async ({
   providers.setBehavior('cloning', 'paused');
   await uploadSample(page, t);
   await page.getByRole('button', { name: t('voice:clone.save') }).click();
-  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(page.getByText(t('voice:clone.learning'))).toBeVisible();
   await captureScreen('clone-saving');
 
   providers.setBehavior('cloning', 'failed');

@@ -1,7 +1,5 @@
 import { renderSpeech } from '../../dev/providers/content/speech';
-
-export const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
+import { getButton } from './locators';
 
 export async function openVoiceChat(page, t) {
   await getButton(page, t('home:tiles.voice')).click();

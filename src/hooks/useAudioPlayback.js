@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useNotices } from '../context/NoticeContext';
 import { useServices } from '../context/ServicesContext';
@@ -46,7 +46,7 @@ export function useAudioPlayback(url, onProgress) {
     setStatus('idle');
   };
 
-  const stopPlayback = () => controllerRef.current?.abort();
+  const stopPlayback = useCallback(() => controllerRef.current?.abort(), []);
 
   const togglePlayback = () => {
     if (status === 'idle') {
@@ -70,8 +70,8 @@ export function useAudioPlayback(url, onProgress) {
     }
   };
 
-  useEffect(() => () => controllerRef.current?.abort(), [url]);
+  useEffect(() => stopPlayback, [url, stopPlayback]);
   useScreenExit(stopPlayback);
 
-  return { status, togglePlayback, seekTo };
+  return { status, togglePlayback, stopPlayback, seekTo };
 }

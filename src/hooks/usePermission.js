@@ -31,5 +31,5 @@ export function usePermission(name) {
   }, [detectGrant]);
   useAppStateListener('active', detectGrant);
 
-  return { status, requestPermission, openSettings: permissions.openSettings };
+  return { status, requestPermission };
 }

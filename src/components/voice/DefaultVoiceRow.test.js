@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { findButton } from '../../../dev/testing/queries';
 import { renderScreen } from '../../../dev/testing/renderApp';
-import { findButton } from '../../../dev/testing/voiceChat';
 
 async function selectSahil(user) {
   await user.press(await findButton(/Default voice/));

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { findButton } from '../../../dev/testing/queries';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import { SPEECH } from '../../../dev/testing/soundLevels';
-import { findButton } from '../../../dev/testing/voiceChat';
 
 const TRANSCRIPT = 'a leave application';
 

@@ -83,15 +83,10 @@ export const CloneVoiceForm = ({ catalog, plan }) => {
     <>
       <ErrorAlert error={error} />
       {request.isSubmitting && (
-        <ProgressBar
-          progress={request.uploadProgress}
-          label={t('clone.uploading')}
-        />
+        <SaveProgress uploadProgress={request.uploadProgress} />
       )}
       {unmetRequirement && (
-        <BilingualText variant="caption" color="textMuted" align="center">
-          {t(`clone.requirements.${unmetRequirement}`)}
-        </BilingualText>
+        <Hint>{t(`clone.requirements.${unmetRequirement}`)}</Hint>
       )}
       <Button
         label={isRetry ? t('common:retry') : t('clone.save')}
@@ -137,3 +132,19 @@ export const CloneVoiceForm = ({ catalog, plan }) => {
     </Screen>
   );
 };
+
+const SaveProgress = ({ uploadProgress }) => {
+  const { t } = useTranslation('voice');
+
+  return uploadProgress < 1 ? (
+    <ProgressBar progress={uploadProgress} label={t('clone.uploading')} />
+  ) : (
+    <Hint>{t('clone.learning')}</Hint>
+  );
+};
+
+const Hint = ({ children }) => (
+  <BilingualText variant="caption" color="textMuted" align="center">
+    {children}
+  </BilingualText>
+);

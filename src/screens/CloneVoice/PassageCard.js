@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,7 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { BilingualText } from '../../components/common/BilingualText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { Icon } from '../../components/common/Icon';
 import { Paragraph } from '../../components/common/Paragraph';
+import { Touchable } from '../../components/common/Touchable';
 import { useLanguage } from '../../context/LanguageContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStyles } from '../../hooks/useStyles';
@@ -40,11 +43,16 @@ export const PassageCard = () => {
           label={t('clone.passageLanguage', { lng: otherLanguage })}
           onPress={() => setPassageLanguage(otherLanguage)}
         />
-        <Button
-          variant="link"
-          label={t('clone.next')}
+        <Touchable
+          hitSlop={12}
           onPress={() => setPassageIndex((passageIndex + 1) % passages.length)}
-        />
+          style={styles.nextButton}
+        >
+          <BilingualText variant="small" weight="semibold" color="primary">
+            {t('clone.next')}
+          </BilingualText>
+          <Icon icon={ChevronRight} size={16} color="primary" isMirrored />
+        </Touchable>
       </View>
       <Paragraph>{passages[passageIndex]}</Paragraph>
     </Card>
@@ -62,4 +70,5 @@ const buildStyles = ({ spacing }) =>
       minHeight: 32,
     },
     title: { flexGrow: 1 },
+    nextButton: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   });

@@ -1,4 +1,4 @@
-import FileAudio from 'lucide-react-native/icons/file-music';
+import FileMusic from 'lucide-react-native/icons/file-music';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -53,7 +53,7 @@ export const SampleRecorder = ({ sample, limits }) => {
       {sample.source === 'upload' ? (
         <ListGroup>
           <ListRow
-            leading={<IconTile icon={FileAudio} tint="voice" />}
+            leading={<IconTile icon={FileMusic} tint="voice" />}
             title={sample.file.name}
             titleLineCount={2}
             subtitle={t('clone.uploadHint', {
@@ -149,13 +149,14 @@ const ReviewButtons = ({ sample }) => {
         isIconFilled
         label={isPlaying ? t('player.pause') : t('player.play')}
         onPress={togglePlayback}
-        style={styles.wideButton}
+        style={styles.growingButton}
       />
       <Button
         variant="secondary"
         size="medium"
         icon={Mic}
         label={isUpload ? t('clone.record') : t('clone.recordAgain')}
+        style={styles.growingButton}
         onPress={sample.startRecording}
       />
       <IconButton
@@ -181,5 +182,6 @@ const buildStyles = ({ radii, spacing, isUrdu }) =>
       gap: spacing.sm,
     },
     wideButton: { paddingHorizontal: spacing.xl },
+    growingButton: { flexGrow: 1 },
     squareButton: { borderRadius: radii.card },
   });

@@ -66,6 +66,17 @@ export function useVoiceSample(limits) {
       haptics.trigger('notificationSuccess');
     }
   }, [hasReachedMinimum, haptics]);
+
+  const pickedUri = source === 'upload' ? file.uri : null;
+  useEffect(() => {
+    if (pickedUri === null) {
+      return undefined;
+    }
+    return () => {
+      files.deleteFile(pickedUri);
+    };
+  }, [pickedUri, files]);
+
   useScreenExit(finishRecording);
 
   return {

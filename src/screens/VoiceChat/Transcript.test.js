@@ -1,10 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import {
-  findButton,
-  renderVoiceChat,
-  SPOKEN_TURN,
-} from '../../../dev/testing/voiceChat';
+import { findButton } from '../../../dev/testing/queries';
+import { renderVoiceChat, SPOKEN_TURN } from '../../../dev/testing/voiceChat';
 
 async function renderFinishedTurn() {
   const app = await renderVoiceChat();
@@ -30,6 +27,22 @@ test("Replay plays the reply's stored audio", async () => {
   await user.press(await findButton('Replay'));
 
   expect(device.getPlayingUri()).toBe(`file://${reply.audioUrl}`);
+});
+
+test('a replay that finishes downloading during a recording stays silent', async () => {
+  const { user, device, services, holdButton } = await renderFinishedTurn();
+  let finishDownload;
+  services.mediaCache.resolveUri.mockReturnValueOnce(
+    new Promise(resolve => {
+      finishDownload = resolve;
+    }),
+  );
+  await user.press(await findButton('Replay'));
+  await holdButton();
+
+  await act(async () => finishDownload('file:///media/reply.m4a'));
+
+  expect(device.getPlayingUri()).toBeNull();
 });
 
 test('a reported reply leaves the transcript', async () => {

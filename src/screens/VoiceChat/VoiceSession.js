@@ -124,7 +124,10 @@ export const VoiceSession = ({
           isTranscriptVisible && (
             <Transcript
               conversationId={conversationId}
-              onReplyAction={turn.stopTurn}
+              replyProps={{
+                isTurnActive: turn.status !== 'idle',
+                onAction: turn.stopTurn,
+              }}
             />
           )
         }

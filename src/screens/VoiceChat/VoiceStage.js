@@ -85,7 +85,7 @@ export const VoiceStage = ({ turn, isHandsFree, transcript, idleControls }) => {
 const buildStyles = ({ spacing, isUrdu }) =>
   StyleSheet.create({
     stage: { flex: 1 },
-    transcriptHeader: { alignItems: 'center', paddingBottom: spacing.sm },
+    transcriptHeader: { alignItems: 'center', paddingVertical: spacing.sm },
     content: {
       flexGrow: 1,
       alignItems: 'center',

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { findButton } from '../../../dev/testing/queries';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import {
-  findButton,
   renderVoiceChat,
   SPOKEN_TURN,
   VOICE_TURN_ROUTE,

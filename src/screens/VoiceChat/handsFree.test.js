@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { findButton } from '../../../dev/testing/queries';
 import { FAN_NOISE, SILENCE, SPEECH } from '../../../dev/testing/soundLevels';
-import { findButton, renderVoiceChat } from '../../../dev/testing/voiceChat';
+import { renderVoiceChat } from '../../../dev/testing/voiceChat';
 
 const ECHO_DURATION_MS = 300;
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { findButton } from '../../../dev/testing/queries';
 import { SILENCE, SPEECH } from '../../../dev/testing/soundLevels';
 import {
-  findButton,
   renderVoiceChat,
   SPOKEN_TURN,
   VOICE_TURN_ROUTE,

@@ -34,13 +34,13 @@ export function useVoiceTurn({
       !progress.hasSpeech &&
       progress.elapsedSeconds >= NO_SPEECH_TIMEOUT_SECONDS;
     if (isHandsFree && progress.hasSpeechEnded) {
-      finishListening();
+      finishRecording();
     } else if (isHandsFree && hasTimedOut) {
       sendEvent(buildFailEvent({ code: 'no_speech' }));
     }
   };
 
-  const finishListening = useRecorder({
+  const finishRecording = useRecorder({
     isRecording: phase === 'listening',
     maxDurationSeconds,
     onProgress: handleProgress,
@@ -83,6 +83,15 @@ export function useVoiceTurn({
     const timer = setTimeout(() => sendEvent(nextEvent), ECHO_COOLDOWN_MS);
     return () => clearTimeout(timer);
   }, [phase, isHandsFree]);
+
+  const finishListening = () => {
+    if (phase === 'listening') {
+      finishRecording();
+    } else {
+      // The release preceded the render that starts the recorder.
+      sendEvent(buildFailEvent({ code: 'recording_too_short' }));
+    }
+  };
 
   const stopTurn = () => sendEvent({ type: 'STOP' });
   useScreenExit(stopTurn);

@@ -43,12 +43,15 @@ export const SpeechResult = ({ creation }) => {
           durationSeconds={creation.durationSeconds}
         />
       </View>
-      <CreationActions creation={creation} variant="ghost" />
+      <View style={styles.actions}>
+        <CreationActions creation={creation} variant="ghost" />
+      </View>
     </ListGroup>
   );
 };
 
 const buildStyles = ({ spacing }) =>
   StyleSheet.create({
+    actions: { paddingHorizontal: spacing.xs },
     player: { padding: spacing.lg, paddingBottom: spacing.md },
   });

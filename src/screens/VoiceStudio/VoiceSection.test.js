@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { findButton } from '../../../dev/testing/queries';
 import { renderScreen } from '../../../dev/testing/renderApp';
-import { findButton } from '../../../dev/testing/voiceChat';
 
 const renderWithClones = (...names) =>
   renderScreen('VoiceStudio', {
