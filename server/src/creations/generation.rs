@@ -32,7 +32,7 @@ impl GenerationError {
     }
 }
 
-/// The provider client has already retried the errors that can pass.
+/// The provider client has already retried the transient errors.
 impl From<ProviderError> for GenerationError {
     fn from(error: ProviderError) -> Self {
         let error_code = match error {

@@ -100,6 +100,10 @@ pub async fn fail_creation(
     let creation =
         queries::mark_creation_failed(connection, creation_id, status, error_code).await?;
     credits::refund_charge(connection, creation_id).await?;
+    // A row deleted in the database console must not leave a job that can never be abandoned.
+    let Some(creation) = creation else {
+        return Ok(());
+    };
     // The images of a request are blocked one by one, and the request counts once.
     if status == CreationStatus::Blocked && creation.request_id == creation_id {
         rate_limits::record_blocked_request(connection, creation.user_id).await?;

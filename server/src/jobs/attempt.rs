@@ -90,6 +90,28 @@ fn calculate_retry_delay(attempt_count: i32) -> Duration {
 mod tests {
     use super::*;
 
+    struct PanickingHandler;
+
+    impl JobHandler for PanickingHandler {
+        async fn run_job(&self, _job: &Job) -> anyhow::Result<()> {
+            panic!("defect in the handler")
+        }
+    }
+
+    #[tokio::test]
+    async fn treats_panic_as_failed_attempt() {
+        let job = Job {
+            subject_id: uuid::Uuid::nil(),
+            id: 1,
+            attempt_count: 1,
+            seconds_until_deadline: None,
+        };
+
+        let result = run_handler(&PanickingHandler, &job).await;
+
+        assert_eq!(result.unwrap_err().to_string(), "job handler panicked");
+    }
+
     #[test]
     fn doubles_retry_delay_after_each_attempt() {
         let delays = [1, 2, 3].map(|attempt_count| calculate_retry_delay(attempt_count).as_secs());

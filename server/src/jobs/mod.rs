@@ -2,7 +2,7 @@
 //!
 //! A job is enqueued in the transaction that creates its subject, and deleted in the transaction
 //! that records its outcome. Whoever deletes the row decides the outcome, so a job has exactly
-//! one. A transaction that also locks other rows locks the job's row first.
+//! one. A transaction locks a job's row before the row of its subject.
 
 mod attempt;
 mod periodic;

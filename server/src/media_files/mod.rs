@@ -23,8 +23,8 @@ use crate::{jobs, media::MediaFormat, state::AppState};
 /// How long a new file waits for its first reference, such as a photo for its unsent message.
 const UNREFERENCED_FILE_LIFETIME: Duration = Duration::from_secs(24 * 60 * 60);
 const WRITE_TIMEOUT: Duration = Duration::from_secs(60);
-/// A file that is still `writing` after this time belongs to a process that crashed.
-const ABANDONED_WRITE_AGE: Duration = WRITE_TIMEOUT.saturating_mul(2);
+/// A file that is still `writing` after this time belongs to a write that failed or crashed.
+const UNFINISHED_WRITE_LIFETIME: Duration = WRITE_TIMEOUT.saturating_mul(2);
 const SWEEP_INTERVAL: Duration = Duration::from_secs(2);
 const SWEEP_BATCH_SIZE: i64 = 100;
 const SWEEP_CONCURRENCY: usize = 4;
@@ -98,8 +98,7 @@ async fn write_file(
     let state = state.clone();
     // The task finishes the write even if the caller is dropped, as a cancelled job is.
     let write_task = tasks.spawn(async move {
-        let is_inserted =
-            queries::insert_file(&state.pool, user_id, &file, UNREFERENCED_FILE_LIFETIME).await?;
+        let is_inserted = queries::insert_file(&state.pool, user_id, &file).await?;
         anyhow::ensure!(is_inserted, "the file's owner has been deleted");
         let write = tokio::time::timeout(WRITE_TIMEOUT, state.media.write(&file.name, content));
         write.await.context("media storage write timed out")??;

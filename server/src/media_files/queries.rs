@@ -3,7 +3,9 @@ use std::time::Duration;
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
-use super::{ABANDONED_WRITE_AGE, DELETION_RETRY_DELAY, SWEEP_BATCH_SIZE};
+use super::{
+    DELETION_RETRY_DELAY, SWEEP_BATCH_SIZE, UNFINISHED_WRITE_LIFETIME, UNREFERENCED_FILE_LIFETIME,
+};
 use crate::media::MediaFormat;
 
 pub struct StoredFile {
@@ -62,7 +64,6 @@ pub(super) async fn insert_file(
     pool: &PgPool,
     user_id: Option<Uuid>,
     file: &StoredFile,
-    lifetime: Duration,
 ) -> sqlx::Result<bool> {
     let result = sqlx::query!(
         "INSERT INTO media_files (name, user_id, size_bytes, expires_at)
@@ -71,7 +72,7 @@ pub(super) async fn insert_file(
         file.name,
         user_id,
         file.size_bytes,
-        lifetime.as_secs_f64(),
+        UNFINISHED_WRITE_LIFETIME.as_secs_f64(),
     )
     .execute(pool)
     .await?;
@@ -80,8 +81,10 @@ pub(super) async fn insert_file(
 
 pub(super) async fn mark_file_stored(pool: &PgPool, name: &str) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE media_files SET status = 'stored' WHERE name = $1 AND status = 'writing'",
-        name
+        "UPDATE media_files SET status = 'stored', expires_at = now() + make_interval(secs => $2)
+         WHERE name = $1 AND status = 'writing'",
+        name,
+        UNREFERENCED_FILE_LIFETIME.as_secs_f64(),
     )
     .execute(pool)
     .await?;
@@ -97,13 +100,11 @@ pub(super) async fn claim_expired_files(pool: &PgPool) -> sqlx::Result<Vec<Strin
          WHERE name = ANY(ARRAY(
              SELECT name FROM media_files
              WHERE expires_at <= now()
-               AND (status <> 'writing' OR created_at < now() - make_interval(secs => $2))
-             LIMIT $3
+             LIMIT $2
              FOR UPDATE SKIP LOCKED
          ))
          RETURNING name",
         DELETION_RETRY_DELAY.as_secs_f64(),
-        ABANDONED_WRITE_AGE.as_secs_f64(),
         SWEEP_BATCH_SIZE,
     )
     .fetch_all(pool)
@@ -117,9 +118,11 @@ pub(super) async fn delete_file(pool: &PgPool, name: &str) -> sqlx::Result<()> {
     Ok(())
 }
 
+/// Skips a file that is being written, whose object would otherwise appear after its deletion.
 pub(super) async fn expire_user_files(pool: &PgPool, user_id: Uuid) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE media_files SET expires_at = now() WHERE user_id = $1 AND reference_count = 0",
+        "UPDATE media_files SET expires_at = now()
+         WHERE user_id = $1 AND reference_count = 0 AND status <> 'writing'",
         user_id,
     )
     .execute(pool)

@@ -15,11 +15,10 @@ mod workers;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use account_data::{erase_user_data, export_user_data};
-pub use handlers::NewVoiceForm;
 pub use selection::{SpeakingVoice, find_voice, resolve_voice};
 pub use stock::{StockVoices, VoiceSettings};
 pub use synthesis::{SynthesisError, has_speakable_text, synthesize_speech};
-pub use transcription::{TranscriptionForm, transcribe_upload};
+pub use transcription::transcribe_upload;
 pub use workers::start_workers;
 
 use crate::state::AppState;

@@ -85,10 +85,7 @@ async fn deletes_partial_file_of_crashed_write(pool: PgPool) {
     std::fs::rename(path, &partial_path).unwrap();
 
     server
-        .execute_sql(
-            "UPDATE media_files
-             SET status = 'writing', expires_at = now(), created_at = now() - interval '1 day'",
-        )
+        .execute_sql("UPDATE media_files SET status = 'writing', expires_at = now()")
         .await;
 
     server.wait_until_no_rows("SELECT FROM media_files").await;

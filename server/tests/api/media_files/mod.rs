@@ -1,5 +1,6 @@
 mod delivery;
 mod lifetime;
+mod s3;
 
 use khayal_server::{media::MediaFormat, media_files};
 
