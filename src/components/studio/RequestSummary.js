@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStyles } from '../../hooks/useStyles';
-import { isolateLtr } from '../../utils/script';
+import { containsUrdu, isolateLtr } from '../../utils/script';
 import { BilingualText } from '../common/BilingualText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
@@ -27,7 +27,7 @@ export const RequestSummary = ({
   return (
     <Card style={styles.card}>
       <View style={styles.texts}>
-        <Paragraph variant="small" numberOfLines={2}>
+        <Paragraph variant="small" numberOfLines={containsUrdu(prompt) ? 1 : 2}>
           {prompt}
         </Paragraph>
         <BilingualText variant="caption" color="textMuted">
@@ -51,13 +51,13 @@ export const RequestSummary = ({
   );
 };
 
-const buildStyles = ({ spacing }) =>
+const buildStyles = ({ spacing, isUrdu }) =>
   StyleSheet.create({
     card: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,
-      paddingVertical: spacing.md,
+      paddingVertical: isUrdu ? spacing.sm : spacing.md,
     },
     texts: { flex: 1, gap: spacing.xs },
   });

@@ -86,6 +86,7 @@ const PromptsScreen = ({ navigation, route }) => {
         <PromptList
           key={`${source}:${category}`}
           prompts={list.prompts}
+          query={query}
           onRefresh={list.refetch}
         />
       ) : (
