@@ -21,7 +21,13 @@ const STATUS_APPEARANCES = {
 };
 
 /** Each of `onAsk` and `onDelete` adds its button. */
-export const DocumentRow = ({ document, onPress, onAsk, onDelete }) => {
+export const DocumentRow = ({
+  document,
+  isPressDisabled,
+  onPress,
+  onAsk,
+  onDelete,
+}) => {
   const { t } = useTranslation('documents');
   const { joinMetadata } = useFormatters();
   const { data: catalog } = useGetCatalogQuery();
@@ -58,6 +64,7 @@ export const DocumentRow = ({ document, onPress, onAsk, onDelete }) => {
       icon={icon}
       iconTint={iconTint}
       badge={{ label: t(`statuses.${status}`), tint: badgeTint }}
+      isPressDisabled={isPressDisabled}
       onPress={onPress}
       actions={
         <>

@@ -33,12 +33,15 @@ export const DocumentListItem = ({ document, onDelete }) => {
 
   return (
     <SwipeToDelete key={document.id} onDelete={onDelete}>
-      <DocumentRow
-        document={document}
-        onPress={openMenu}
-        onAsk={isReady ? openChat : undefined}
-        onDelete={document.status === 'failed' ? onDelete : undefined}
-      />
+      {isSwiped => (
+        <DocumentRow
+          document={document}
+          isPressDisabled={isSwiped}
+          onPress={openMenu}
+          onAsk={isReady ? openChat : undefined}
+          onDelete={document.status === 'failed' ? onDelete : undefined}
+        />
+      )}
     </SwipeToDelete>
   );
 };

@@ -1,0 +1,17 @@
+export const openFeature = (page, t, feature) =>
+  page
+    .getByRole('button', { name: t(`home:tiles.${feature}`), exact: true })
+    .click();
+
+/** Presses the button `buttonName` and answers the file picker that it opens. */
+export async function pickFile(page, buttonName, { fileName, content }) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', { name: buttonName }).click(),
+  ]);
+  await fileChooser.setFiles({
+    name: fileName,
+    mimeType: 'application/octet-stream',
+    buffer: content,
+  });
+}
