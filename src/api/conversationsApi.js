@@ -75,7 +75,6 @@ const conversationsApi = baseApi.injectEndpoints({
 });
 
 export const {
-  useCreateConversationMutation,
   useDeleteConversationMutation,
   useGetConversationQuery,
   useGetConversationsInfiniteQuery,

@@ -34,5 +34,6 @@ export const DocumentCard = ({ document }) => {
 
 const buildStyles = ({ spacing }) =>
   StyleSheet.create({
-    card: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
+    // Above the lattice of an empty chat, which reaches the card on a small screen.
+    card: { zIndex: 1, paddingHorizontal: spacing.lg, paddingVertical: 10 },
   });

@@ -45,4 +45,6 @@ export const ReplyFailure = ({ reply }) => {
   );
 };
 
-const styles = StyleSheet.create({ retryButton: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  retryButton: { alignSelf: 'flex-start', marginVertical: 6 },
+});
