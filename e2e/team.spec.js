@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { openSettingsRow } from './support/settings';
+import { expireSubscription } from './support/subscriptions';
 
 const SEAT_LIMIT = 5;
 
@@ -79,4 +80,25 @@ test('a removed member drops to Free', async ({
     plan: 'free',
     teamId: null,
   });
+});
+
+test('a lapsed team keeps its members and offers renewal instead of invites', async ({
+  page,
+  user,
+  createUser,
+  database,
+  openApp,
+  t,
+}) => {
+  await user.addTeamMember(await createUser());
+  await expireSubscription(database, user.id);
+  await openApp(user);
+
+  await openSettingsRow(page, t, 'Team');
+
+  await expect(page.getByText('2 of 5 seats')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Renew Business' }),
+  ).toBeVisible();
+  await expect(page.getByRole('textbox')).toBeHidden();
 });

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { pauseRequests } from '../support/requests';
 
 test('home', async ({
   page,
@@ -32,20 +33,27 @@ test('home', async ({
   await captureScreen('home-offline');
 });
 
-test('home without an account', async ({
+test('home and settings without an account', async ({
   page,
   user,
   openApp,
   t,
   captureScreen,
 }) => {
-  const pendingRoutes = [];
-  await page.route('**/api/account', route => pendingRoutes.push(route));
+  const failRequests = await pauseRequests(page, '**/api/account');
   await openApp(user);
   await expect(page.getByRole('progressbar').first()).toBeVisible();
   await captureScreen('home-loading');
 
-  await Promise.all(pendingRoutes.map(route => route.abort()));
+  await failRequests();
   await expect(page.getByText(t('account:balance.loadError'))).toBeVisible();
   await captureScreen('home-error');
+
+  await page.getByRole('tab', { name: t('tabs.Settings') }).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('settings-loading');
+
+  await failRequests();
+  await expect(page.getByText(t('settings:loadError'))).toBeVisible();
+  await captureScreen('settings-error');
 });

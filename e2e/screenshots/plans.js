@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { pauseRequests } from '../support/requests';
 import { openSettingsRow } from '../support/settings';
 
 test('plans', async ({ page, user, openApp, device, t, captureScreen }) => {
@@ -53,16 +54,13 @@ test.describe(() => {
     await user.createCreations({ kind: 'video' });
     await user.sendMessage('Hello');
     await user.createCreations({ kind: 'image', params: { imageCount: 4 } });
-    const pendingRoutes = [];
-    await page.route('**/api/account/ledger*', route =>
-      pendingRoutes.push(route),
-    );
+    const failRequests = await pauseRequests(page, '**/api/account/ledger*');
     await openApp(user);
     await openSettingsRow(page, t, t('account:history.title'));
     await expect(page.getByRole('progressbar')).toBeVisible();
     await captureScreen('credit-history-loading');
 
-    await Promise.all(pendingRoutes.map(route => route.abort()));
+    await failRequests();
     await expect(page.getByText(t('account:history.loadError'))).toBeVisible();
     await captureScreen('credit-history-error');
 
@@ -75,4 +73,22 @@ test.describe(() => {
     await expect(page.getByRole('alert')).toHaveText(t('offline'));
     await captureScreen('credit-history-offline');
   });
+});
+
+test('plans without a catalog', async ({
+  page,
+  user,
+  openApp,
+  t,
+  captureScreen,
+}) => {
+  const failRequests = await pauseRequests(page, '**/api/catalog');
+  await openApp(user);
+  await openSettingsRow(page, t, user.email);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('plans-loading');
+
+  await failRequests();
+  await expect(page.getByText(t('plans:loadError'))).toBeVisible();
+  await captureScreen('plans-error');
 });

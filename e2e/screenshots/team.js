@@ -1,5 +1,8 @@
 import { expect, test } from '../support/fixtures';
+import { pauseRequests } from '../support/requests';
 import { openSettingsRow } from '../support/settings';
+import { generateImages } from '../support/studio';
+import { expireSubscription } from '../support/subscriptions';
 
 const MEMBER_NAMES = ['bilal', 'hina', 'danish.abdul.rehman.siddiqui.accounts'];
 
@@ -21,14 +24,13 @@ test('team owner', async ({
     );
   }
   await user.request('POST', '/team/invites', { email: 'sana@example.com' });
-  const pendingRoutes = [];
-  await page.route('**/api/team', route => pendingRoutes.push(route));
+  const failRequests = await pauseRequests(page, '**/api/team');
   await openApp(user);
   await openSettingsRow(page, t, t('team:title'));
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen('team-loading');
 
-  await Promise.all(pendingRoutes.map(route => route.abort()));
+  await failRequests();
   await expect(page.getByText(t('team:loadError'))).toBeVisible();
   await captureScreen('team-error');
 
@@ -69,4 +71,39 @@ test('team member', async ({
   await openSettingsRow(page, t, t('team:title'));
   await expect(page.getByText(t('team:teamOwner'))).toBeVisible();
   await captureScreen('team-member');
+});
+
+test('lapsed team', async ({
+  page,
+  user,
+  database,
+  openApp,
+  t,
+  captureScreen,
+}) => {
+  await expireSubscription(database, user.id);
+  await openApp(user);
+  await openSettingsRow(page, t, t('team:title'));
+  await expect(page.getByText(t('team:inactive.title'))).toBeVisible();
+  await captureScreen('team-lapsed');
+});
+
+test('team without credits', async ({
+  page,
+  user,
+  database,
+  openApp,
+  t,
+  captureScreen,
+}) => {
+  await database.query(
+    'UPDATE balances SET credit_balance = 0 WHERE user_id = $1',
+    [user.id],
+  );
+  await openApp(user);
+  await generateImages(page, t, 1);
+  await expect(
+    page.getByText(t('plans:upgrade.credits.title')),
+  ).toBeInViewport();
+  await captureScreen('upgrade-business');
 });

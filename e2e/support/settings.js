@@ -1,5 +1,7 @@
+import { openTab } from './locators';
+
 /** Opens the Settings tab and presses the row whose name contains `rowName`. */
 export async function openSettingsRow(page, t, rowName) {
-  await page.getByRole('tab', { name: t('tabs.Settings') }).click();
+  await openTab(page, t, 'Settings');
   await page.getByRole('button', { name: rowName }).click();
 }

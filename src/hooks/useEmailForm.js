@@ -28,7 +28,10 @@ export function useEmailForm(onSubmit) {
     resolver: valibotResolver(EMAIL_FORM_SCHEMA),
   });
   const { field, fieldState } = useController({ control, name: 'email' });
-  const submitForm = handleSubmit(({ email }) => onSubmit(email));
+  // Not awaited: the form would be marked as submitted after `onSubmit` has reset it.
+  const submitForm = handleSubmit(({ email }) => {
+    onSubmit(email);
+  });
 
   return {
     submitForm,

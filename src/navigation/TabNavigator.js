@@ -26,11 +26,9 @@ const TabNavigator = () => (
     tabBar={renderTabBar}
     screenOptions={{ headerShown: false }}
   >
-    {Object.keys(TAB_ICONS)
-      .filter(name => name in TAB_SCREENS)
-      .map(name => (
-        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
-      ))}
+    {Object.keys(TAB_ICONS).map(name => (
+      <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
+    ))}
   </Tab.Navigator>
 );
 

@@ -29,7 +29,6 @@ export const Screen = ({
   scrollViewRef,
   onRefresh,
   contentStyle,
-  footerStyle,
   style,
   children,
 }) => {
@@ -46,9 +45,7 @@ export const Screen = ({
     paddingBottom: isScrollable ? 0 : bottomInset,
     paddingHorizontal: Math.max(insets.left, insets.right),
   };
-  const footerView = footer && (
-    <View style={[styles.footer, footerStyle]}>{footer}</View>
-  );
+  const footerView = footer && <View style={styles.footer}>{footer}</View>;
 
   return (
     <View style={[styles.screen, safeAreaStyle, style]}>

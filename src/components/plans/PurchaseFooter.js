@@ -31,8 +31,11 @@ export const PurchaseFooter = ({
 
   const change = getPlanChange(catalog, account, selectedPlanId);
   const needsPurchase = PURCHASABLE_CHANGES.includes(change);
-  const hasPrice = Boolean(prices?.[selectedPlanId]);
-  const isStoreUnavailable = needsPurchase && prices !== undefined && !hasPrice;
+  // A server without billing would refuse the receipt of a completed payment.
+  const isForSale =
+    catalog.capabilities.billing && Boolean(prices?.[selectedPlanId]);
+  const isStoreUnavailable =
+    needsPurchase && prices !== undefined && !isForSale;
   const textValues = {
     plan: t(`names.${selectedPlanId}`),
     date: formatDate(account.periodEnd),
@@ -62,7 +65,7 @@ export const PurchaseFooter = ({
               ? t('switchPlan', textValues)
               : t('getPlan', textValues)
           }
-          isDisabled={!isOnline || !hasPrice}
+          isDisabled={!isOnline || !isForSale}
           isLoading={purchase.isRunning || isActivating}
           onPress={onPurchase}
         />

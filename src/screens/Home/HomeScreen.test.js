@@ -61,6 +61,7 @@ test.each([
   ['Documents', 'Documents'],
   ['Camera', 'Camera'],
   ['Gallery', 'Gallery'],
+  ['Prompts', 'Prompts'],
   ['Settings', 'Settings'],
   [/credits left/, 'Plans'],
 ])('"%s" opens %s', async (buttonName, expectedRouteName) => {

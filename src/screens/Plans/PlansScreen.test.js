@@ -62,6 +62,17 @@ describe('comparison', () => {
     expect(getButton('Get All-in-One')).toBeDisabled();
   });
 
+  test('disables purchase when the server cannot verify receipts', async () => {
+    await renderPlans({
+      seed: ({ api }) => {
+        api.catalog.capabilities.billing = false;
+      },
+    });
+
+    await screen.findByText("Purchases aren't available right now.");
+    expect(getButton('Get All-in-One')).toBeDisabled();
+  });
+
   test('shows an error when the catalog cannot be loaded', async () => {
     await renderScreen('Plans', {
       seed: ({ api }) => api.dropRequests('GET /catalog'),

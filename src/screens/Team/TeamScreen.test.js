@@ -58,6 +58,16 @@ describe('owner', () => {
     expect(getEmailField()).toHaveDisplayValue('');
   });
 
+  test('types the next address without a premature error', async () => {
+    const { user } = await renderOwnerView();
+    await sendInvite(user, 'omar@example.com');
+    await screen.findByText('2 of 5 seats');
+
+    await user.type(getEmailField(), 'sa');
+
+    expect(screen.queryByText('Enter a full email address.')).toBeNull();
+  });
+
   test('revokes an invite, which frees its seat', async () => {
     const { user } = await renderOwnerView();
     await sendInvite(user, 'omar@example.com');
