@@ -1,4 +1,6 @@
 mod deletion;
+mod erasure;
+mod export;
 mod preferences;
 
 use std::collections::BTreeMap;

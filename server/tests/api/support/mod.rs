@@ -3,6 +3,7 @@
 mod billing;
 mod client;
 mod mailbox;
+mod process;
 mod recordings;
 mod response;
 mod server;
@@ -16,6 +17,7 @@ use serde_json::Value;
 pub use billing::{build_receipt_claims, sign_receipt};
 pub use client::TestClient;
 pub use khayal_server::catalog::Plan;
+pub use process::ServerProcess;
 pub use recordings::{
     build_noise_wav, build_silent_wav, build_speech_wav, build_video, convert_wav, probe_stream,
 };
