@@ -84,3 +84,8 @@ video {
 textarea {
   field-sizing: content;
 }
+
+/* On a phone, a nested run in another font does not make its line taller. */
+[dir='auto'] span {
+  line-height: 0;
+}

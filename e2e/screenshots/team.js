@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { pauseRequests } from '../support/requests';
 import { openSettingsRow } from '../support/settings';
-import { generateImages } from '../support/studio';
+import { fillStudioPrompt, generateImages } from '../support/studio';
 import { expireSubscription } from '../support/subscriptions';
 
 const MEMBER_NAMES = ['bilal', 'hina', 'danish.abdul.rehman.siddiqui.accounts'];
@@ -101,6 +101,7 @@ test('team without credits', async ({
     [user.id],
   );
   await openApp(user);
+  await fillStudioPrompt(page, t, 'image', 'Kites over Lahore');
   await generateImages(page, t, 1);
   await expect(
     page.getByText(t('plans:upgrade.credits.title')),

@@ -7,7 +7,6 @@ import { useTheme } from '../../context/ThemeContext';
 import { useStyles } from '../../hooks/useStyles';
 import { formatNumber } from '../../utils/formatNumber';
 import { BilingualText } from './BilingualText';
-import { TextSpan } from './TextSpan';
 import { Touchable } from './Touchable';
 
 /** The credit balance in a screen header. It opens the credit history. */
@@ -31,12 +30,14 @@ export const CreditPill = () => {
       onPress={() => navigation.navigate('CreditHistory')}
       style={styles.pill}
     >
-      <BilingualText variant="caption" color="textSecondary">
-        <TextSpan weight="bold" color="primary">
-          {formatNumber(count)}
-        </TextSpan>
-        {!isLargeText && ` ${t('creditUnit', { count })}`}
+      <BilingualText variant="caption" weight="bold" color="primary" isTabular>
+        {formatNumber(count)}
       </BilingualText>
+      {!isLargeText && (
+        <BilingualText variant="caption" color="textSecondary">
+          {t('creditUnit', { count })}
+        </BilingualText>
+      )}
     </Touchable>
   );
 };
@@ -44,7 +45,9 @@ export const CreditPill = () => {
 const buildStyles = ({ colors, spacing, radii, isUrdu }) =>
   StyleSheet.create({
     pill: {
-      justifyContent: 'center',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
       minHeight: isUrdu ? 36 : 32,
       paddingHorizontal: spacing.md,
       borderWidth: 1,

@@ -51,5 +51,10 @@ const buildStyles = ({ spacing, radii, isUrdu }) =>
       borderRadius: radii.field,
     },
     content: { flex: 1, gap: spacing.xs },
-    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    actions: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      gap: spacing.sm,
+      paddingBottom: isUrdu ? spacing.xs : 0,
+    },
   });
