@@ -144,7 +144,7 @@ pub async fn finish_reply(
                    audio_file_name = $8, audio_segment_file_names = $9
                FROM conversation
                WHERE id = $2 AND status = 'streaming'
-               RETURNING turn_number, sequence_number, prompt_id, is_superseded
+               RETURNING turn_number, sequence_number, prompt_id, is_superseded, created_at
            ), superseded_messages AS (
                UPDATE messages AS earlier
                SET is_superseded = earlier.id <> reply.prompt_id
@@ -152,7 +152,8 @@ pub async fn finish_reply(
                WHERE $5 <> '' AND NOT reply.is_superseded
                  AND earlier.conversation_id = $1 AND earlier.turn_number = reply.turn_number
                  AND earlier.sequence_number < reply.sequence_number
-                 AND earlier.is_superseded <> (earlier.id <> reply.prompt_id)
+                 -- A prompt that was inserted with this reply needs no write.
+                 AND earlier.created_at <> reply.created_at
            )
            SELECT EXISTS (SELECT FROM reply) AS "was_streaming!""#,
         key.conversation_id,
