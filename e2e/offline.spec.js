@@ -30,6 +30,24 @@ test('a cold start without a network keeps the session, chats, unsent messages a
   await expect(chat.input).toHaveValue('And in winter');
 });
 
+test('a cold start without a network keeps the loaded prompts', async ({
+  page,
+  user,
+  openApp,
+  device,
+}) => {
+  const promptsTab = page.getByRole('tab', { name: 'Prompts' });
+  await openApp(user);
+  await promptsTab.click();
+  await expect.poll(() => readStorage(page)).toContain('Leave request');
+  await device.updateControls({ isOffline: true });
+
+  await page.reload();
+  await promptsTab.click();
+
+  await expect(page.getByText('Leave request', { exact: true })).toBeVisible();
+});
+
 test('corrupt stored state is discarded without a sign-out', async ({
   page,
   user,
