@@ -6,6 +6,7 @@ const DEVICE_LIBRARIES = {
     '@react-native-clipboard/clipboard',
     '@react-native-community/netinfo',
     '@react-native-documents/picker',
+    '@sayem314/react-native-keep-awake',
     'react-native-bootsplash',
     'react-native-fs',
     'react-native-haptic-feedback',

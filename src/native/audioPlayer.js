@@ -2,9 +2,32 @@ import { Platform } from 'react-native';
 import { createSound } from 'react-native-nitro-sound';
 
 import { ServiceError } from '../services/ServiceError';
+import { allowScreenSleep, keepScreenAwake } from './keepAwake';
 
 // iOS reports the end of a clip up to 100 ms before its last sample.
 const END_EVENT_LEAD_MS = { android: 0, ios: 100 };
+
+const KEEP_AWAKE_TAG = 'audioPlayer';
+
+function startSound(sound, uri) {
+  keepScreenAwake(KEEP_AWAKE_TAG);
+  return sound.startPlayer(uri);
+}
+
+function pauseSound(sound) {
+  allowScreenSleep(KEEP_AWAKE_TAG);
+  return sound.pausePlayer();
+}
+
+function resumeSound(sound) {
+  keepScreenAwake(KEEP_AWAKE_TAG);
+  return sound.resumePlayer();
+}
+
+function stopSound(sound) {
+  allowScreenSleep(KEEP_AWAKE_TAG);
+  return sound.stopPlayer();
+}
 
 /**
  * @param {Function} enqueue The serial queue of audio session operations.
@@ -23,7 +46,7 @@ export function createAudioPlayer(enqueue) {
     sound.removePlayBackListener();
     sound.removePlaybackEndListener();
     // The library releases the player even when `stopPlayer` rejects.
-    await enqueue(() => sound.stopPlayer()).then(settle, settle);
+    await enqueue(() => stopSound(sound)).then(settle, settle);
   }
 
   /** Runs `command` on the active player. A failure rejects the promise of `play`. */
@@ -66,14 +89,14 @@ export function createAudioPlayer(enqueue) {
           END_EVENT_LEAD_MS[Platform.OS],
         );
       });
-      runCommand(() => sound.startPlayer(uri));
+      runCommand(() => startSound(sound, uri));
     });
   }
 
   return {
     play,
-    pause: () => runCommand(sound => sound.pausePlayer()),
-    resume: () => runCommand(sound => sound.resumePlayer()),
+    pause: () => runCommand(pauseSound),
+    resume: () => runCommand(resumeSound),
     seekTo: positionSeconds =>
       runCommand(sound => sound.seekToPlayer(positionSeconds * 1000)),
     stop,

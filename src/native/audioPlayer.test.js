@@ -1,9 +1,13 @@
 import { createSound } from 'react-native-nitro-sound';
 
+import { mockScreen } from '../../dev/testing/keepAwakeMock';
 import { createSoundMock } from '../../dev/testing/nitroSoundMock';
 import { createSerialQueue } from '../utils/createSerialQueue';
 import { createAudioPlayer } from './audioPlayer';
 
+jest.mock('@sayem314/react-native-keep-awake', () =>
+  require('../../dev/testing/keepAwakeMock'),
+);
 jest.mock('react-native-nitro-sound', () => ({ createSound: jest.fn() }));
 
 const uri = 'file:///caches/media/a.m4a';
@@ -13,6 +17,7 @@ let audioPlayer;
 
 beforeEach(() => {
   jest.useFakeTimers();
+  mockScreen.isKeptAwake = false;
   sound = createSoundMock();
   createSound.mockReset().mockImplementation(createSoundMock);
   createSound.mockReturnValueOnce(sound);
@@ -91,4 +96,26 @@ test('pause does nothing after the clip was stopped', async () => {
   await audioPlayer.pause();
 
   expect(sound.pausePlayer).not.toHaveBeenCalled();
+});
+
+test.each(['pause', 'stop'])(
+  'keeps the screen awake until %s',
+  async methodName => {
+    audioPlayer.play({ uri });
+    await jest.runAllTimersAsync();
+    expect(mockScreen.isKeptAwake).toBe(true);
+
+    await audioPlayer[methodName]();
+
+    expect(mockScreen.isKeptAwake).toBe(false);
+  },
+);
+
+test('keeps the screen awake again after resume', async () => {
+  audioPlayer.play({ uri });
+  await audioPlayer.pause();
+
+  await audioPlayer.resume();
+
+  expect(mockScreen.isKeptAwake).toBe(true);
 });

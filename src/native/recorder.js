@@ -2,6 +2,7 @@ import { createSound } from 'react-native-nitro-sound';
 
 import { runWithErrorCode } from '../services/ServiceError';
 import { createTemporaryPath, describeFile, files } from './fileSystem';
+import { allowScreenSleep, keepScreenAwake } from './keepAwake';
 
 const RECORDING_FILE = { name: 'recording.m4a', type: 'audio/mp4' };
 
@@ -13,6 +14,8 @@ const AUDIO_SETTINGS = {
 };
 
 const IS_METERING_ENABLED = true;
+
+const KEEP_AWAKE_TAG = 'recorder';
 
 async function stopSound(sound) {
   sound.removeRecordBackListener();
@@ -39,6 +42,7 @@ export function createRecorder(enqueue) {
     }
     const { sound, path } = recording;
     recording = null;
+    allowScreenSleep(KEEP_AWAKE_TAG);
     await stopSound(sound);
     return describeFile(path, RECORDING_FILE);
   }
@@ -60,6 +64,7 @@ export function createRecorder(enqueue) {
       onProgress({ elapsedMs: currentPosition, levelDb: currentMetering }),
     );
     recording = { sound, path };
+    keepScreenAwake(KEEP_AWAKE_TAG);
   }
 
   return {

@@ -1,10 +1,14 @@
 import { createSound } from 'react-native-nitro-sound';
 
+import { mockScreen } from '../../dev/testing/keepAwakeMock';
 import { createSoundMock } from '../../dev/testing/nitroSoundMock';
 import { mockDisk } from '../../dev/testing/reactNativeFsMock';
 import { createSerialQueue } from '../utils/createSerialQueue';
 import { createRecorder } from './recorder';
 
+jest.mock('@sayem314/react-native-keep-awake', () =>
+  require('../../dev/testing/keepAwakeMock'),
+);
 jest.mock('react-native-fs', () =>
   require('../../dev/testing/reactNativeFsMock'),
 );
@@ -15,6 +19,7 @@ let recorder;
 const onProgress = jest.fn();
 
 beforeEach(() => {
+  mockScreen.isKeptAwake = false;
   sound = createSoundMock();
   sound.startRecorder.mockImplementation(async path => mockDisk.addFile(path));
   createSound.mockReturnValue(sound);
@@ -82,4 +87,13 @@ test('stops the metering timer after Android refuses an early stop', async () =>
     code: 'recording_failed',
   });
   expect(sound.stopRecorder).toHaveBeenCalledTimes(2);
+});
+
+test('keeps the screen awake only while recording', async () => {
+  await recorder.start({ onProgress });
+  expect(mockScreen.isKeptAwake).toBe(true);
+
+  await recorder.stop();
+
+  expect(mockScreen.isKeptAwake).toBe(false);
 });
