@@ -90,6 +90,8 @@ function buildRequestConfig(request, token, services) {
     method,
     headers: {
       ...headers,
+      // Android otherwise writes responses to an HTTP cache that outlives sign-out.
+      'Cache-Control': 'no-store',
       ...(body && { 'Content-Type': 'application/json' }),
       ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
     },

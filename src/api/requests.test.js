@@ -43,6 +43,12 @@ test('sends the token and the idempotency key as headers', async () => {
   });
 });
 
+test('forbids the HTTP cache to store the response', async () => {
+  const { request } = await startRequest();
+
+  expect(request.headers['Cache-Control']).toBe('no-store');
+});
+
 describe('errors', () => {
   test('carry the code, limit and retry delay of a refusal', async () => {
     const { request, outcome } = await startRequest();
