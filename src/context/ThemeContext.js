@@ -1,5 +1,5 @@
-import { createContext, useMemo } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, useEffect, useMemo } from 'react';
+import { Appearance, useColorScheme, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectThemeMode } from '../store/preferencesSlice';
@@ -12,6 +12,12 @@ const ThemeContext = createContext(null);
 function usePreferredColorScheme() {
   const themeMode = useSelector(selectThemeMode);
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  // System dialogs, share sheets and the navigation bar follow the native scheme.
+  useEffect(() => {
+    Appearance.setColorScheme(themeMode === 'system' ? 'auto' : themeMode);
+  }, [themeMode]);
+
   return themeMode === 'system' ? systemColorScheme : themeMode;
 }
 
