@@ -70,6 +70,8 @@ const HoldToTalkButton = ({ turn, canListen }) => {
     turn.finishListening();
   };
 
+  const toggleRecording = isListening ? handlePressOut : handlePressIn;
+
   return (
     <CaptionedButton
       isLarge
@@ -83,7 +85,9 @@ const HoldToTalkButton = ({ turn, canListen }) => {
       // A screen reader cannot hold, so each activation toggles the recording.
       accessibilityHint={t('chat.holdToTalkHint')}
       accessibilityActions={ACTIVATE_ACTIONS}
-      onAccessibilityAction={isListening ? handlePressOut : handlePressIn}
+      onAccessibilityAction={toggleRecording}
+      // VoiceOver's double tap does not send the 'activate' action.
+      onAccessibilityTap={toggleRecording}
     />
   );
 };

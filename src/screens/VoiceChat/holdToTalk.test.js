@@ -88,6 +88,14 @@ test('a screen reader starts and sends a turn with two activations', async () =>
   expect(await screen.findByText('Khayal is speaking')).toBeVisible();
 });
 
+test("VoiceOver's double tap starts a turn", async () => {
+  await renderVoiceChat();
+
+  await fireEvent(await findButton('Hold to talk'), 'accessibilityTap');
+
+  expect(await findButton('Let go to send')).toBeVisible();
+});
+
 test('Stop silences the reply and plays no further segment', async () => {
   const { user, device, services, speakWhileHolding, waitForPlayback } =
     await renderVoiceChat();
