@@ -21,6 +21,8 @@ async function showNotification({ id, title, body, channelName, data }) {
       // Without a press action, a press does not open the app.
       pressAction: { id: 'default' },
     },
+    // In the foreground, the system banner would cover the app's own.
+    ios: { foregroundPresentationOptions: { banner: false } },
   });
 }
 

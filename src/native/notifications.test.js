@@ -51,6 +51,13 @@ test('displays a notification that opens the app, on a named channel', async () 
   });
 });
 
+test('displays no system banner while the app is in the foreground on iOS', async () => {
+  await notifications.show({ ...notification, channelName: 'Videos' });
+
+  const [{ ios }] = notifee.displayNotification.mock.lastCall;
+  expect(ios.foregroundPresentationOptions.banner).toBe(false);
+});
+
 test('displays nothing without the permission', async () => {
   checkNotifications.mockResolvedValueOnce({ status: 'denied' });
 
