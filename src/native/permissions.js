@@ -11,7 +11,8 @@ import {
 
 const SCOPED_STORAGE_API_LEVEL = 29;
 
-const SYSTEM_PERMISSIONS = {
+/** android/ and ios/ must declare each of these, and the notification permission. */
+export const SYSTEM_PERMISSIONS = {
   android: {
     camera: PERMISSIONS.ANDROID.CAMERA,
     microphone: PERMISSIONS.ANDROID.RECORD_AUDIO,
