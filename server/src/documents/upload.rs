@@ -62,6 +62,8 @@ pub async fn upload_document(
     let upload = read_upload(request).await?;
     let size_bytes = i32::try_from(upload.file.len()).context("file size exceeds i32")?;
     let media_format = detect_media_format(upload.file.clone()).await?;
+    // Checked again in the transaction. This check spares the quota and the storage.
+    check_document_limit(&mut *state.pool.acquire().await?, &user).await?;
     rate_limits::consume_quota(&mut *state.pool.acquire().await?, Quota::Uploads(user.id)).await?;
     let file = DocumentFile {
         document_id: Uuid::now_v7(),

@@ -14,14 +14,16 @@ enum CharacterClass {
 
 /// Whether `character` is a letter or vowel mark of the Arabic script, presentation forms included.
 pub fn is_arabic_script_letter(character: char) -> bool {
-    matches!(
-        character,
+    match character {
+        // Every Urdu letter. `is_alphabetic` searches a table, and PDF assembly asks per glyph.
+        '\u{0620}'..='\u{064A}' | '\u{066E}'..='\u{06D3}' => true,
         '\u{0600}'..='\u{06FF}'
-            | '\u{0750}'..='\u{077F}'
-            | '\u{08A0}'..='\u{08FF}'
-            | '\u{FB50}'..='\u{FDFF}'
-            | '\u{FE70}'..='\u{FEFF}'
-    ) && character.is_alphabetic()
+        | '\u{0750}'..='\u{077F}'
+        | '\u{08A0}'..='\u{08FF}'
+        | '\u{FB50}'..='\u{FDFF}'
+        | '\u{FE70}'..='\u{FEFF}' => character.is_alphabetic(),
+        _ => false,
+    }
 }
 
 /// Splits `text` into runs of digits, of Arabic-script letters and of other letters.
