@@ -2,8 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '../api/errors';
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+import { BYTES_PER_MEGABYTE } from '../utils/fileSize';
 
 /**
  * Returns a function that translates an error's `code`. An error with a `limit`

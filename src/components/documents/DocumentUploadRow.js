@@ -25,7 +25,12 @@ export const DocumentUploadRow = ({ upload, onCancel, onRetry }) => {
   const getErrorMessage = useErrorMessage();
   const { file, progress, error } = upload;
 
-  useAnnouncement(error ? getErrorMessage(error) : t('statuses.uploading'));
+  const describeError = () =>
+    error.code === 'unsupported_format'
+      ? t('upload.unsupportedFormat')
+      : getErrorMessage(error);
+
+  useAnnouncement(error ? describeError() : t('statuses.uploading'));
 
   if (error) {
     return (
@@ -34,11 +39,8 @@ export const DocumentUploadRow = ({ upload, onCancel, onRetry }) => {
         icon={FileX}
         iconTint="danger"
         badge={{ label: t('statuses.failed'), tint: 'danger' }}
-        detail={getErrorMessage(error)}
-        note={
-          error.code === 'unsupported_format' &&
-          t('failures.unsupported_format.nextStep')
-        }
+        detail={isolateLtr(formatFileSize(file.size))}
+        note={describeError()}
         actions={
           <>
             {!PERMANENT_ERROR_CODES.includes(error.code) && (

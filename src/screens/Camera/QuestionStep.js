@@ -84,5 +84,5 @@ const buildStyles = ({ colors, radii, spacing }) =>
       backgroundColor: colors.surfaceMuted,
     },
     photo: { flex: 1 },
-    retakeButton: { position: 'absolute', top: spacing.md, start: spacing.md },
+    retakeButton: { position: 'absolute', top: spacing.md, end: spacing.md },
   });
