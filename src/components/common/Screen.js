@@ -69,6 +69,7 @@ export const Screen = ({
       <OfflineBanner />
       {isScrollable ? (
         <ScrollableBody
+          ref={scrollViewRef}
           footer={footerView}
           bottomInset={bottomInset}
           onRefresh={onRefresh}

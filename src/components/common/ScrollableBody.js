@@ -14,6 +14,7 @@ const CARET_CLEARANCE = 48;
 
 /** The scrolling content of a `Screen`, with a `footer` that follows the keyboard. */
 export const ScrollableBody = ({
+  ref,
   footer,
   bottomInset,
   onRefresh,
@@ -33,6 +34,7 @@ export const ScrollableBody = ({
   return (
     <>
       <KeyboardAwareScrollView
+        ref={ref}
         bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}

@@ -99,7 +99,10 @@ const SpeechForm = ({ catalog, plan }) => {
         onChangeText={setText}
       />
       {creation && (
-        <View onLayout={() => scrollViewRef.current.scrollToEnd()}>
+        <View
+          testID="speech-result"
+          onLayout={() => scrollViewRef.current.scrollToEnd()}
+        >
           <SpeechResult creation={creation} />
         </View>
       )}

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { findButton } from '../../../dev/testing/queries';
 import { renderScreen } from '../../../dev/testing/renderApp';
@@ -26,6 +27,15 @@ test('generates a clip in the selected voice', async () => {
       params: { voiceId: 'sahil' },
     },
   ]);
+});
+
+test('scrolls the generated clip into view', async () => {
+  const { user } = await renderWithText();
+  await user.press(await findGenerateButton());
+
+  await fireEvent(await screen.findByTestId('speech-result'), 'layout');
+
+  expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalled();
 });
 
 test('prices the text by code points', async () => {
