@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getLayoutDirection } from '../../../dev/testing/queries';
 import { renderComponent } from '../../../dev/testing/renderComponent';
+import { setFontScale } from '../../../dev/testing/setFontScale';
 import { NavigationProvider } from '../../navigation/NavigationProvider';
 import { BilingualText } from './BilingualText';
 import { Button } from './Button';
@@ -16,12 +17,6 @@ const getStyle = element => StyleSheet.flatten(element.props.style) ?? {};
 function listAncestors({ parent }) {
   return parent ? [parent, ...listAncestors(parent)] : [];
 }
-
-function setFontScale(fontScale) {
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
-}
-
-beforeEach(() => setFontScale(1));
 
 describe.each(['en', 'ur'])('direction under the "%s" UI', language => {
   test.each([

@@ -23,14 +23,15 @@ export const Notification = ({ notification, onHide }) => {
   useAnnouncement(notification.title);
 
   useEffect(() => {
+    const { onPress, ...content } = notification;
     const handlePress = () => {
       onHide();
-      notification.onPress();
+      onPress();
     };
 
     notifierRef.current.showNotification({
       Component: NotificationCard,
-      componentProps: notification,
+      componentProps: content,
       duration: NOTIFICATION_DURATION_MS,
       animationDuration: isMotionReduced ? 0 : SLIDE_DURATION_MS,
       hideOnPress: false,

@@ -56,6 +56,10 @@ const buildStyles = ({ colors, radii, isUrdu }) =>
       borderRadius: radii.field,
       backgroundColor: colors.surfaceMuted,
     },
-    input: { flex: 1, minHeight: isUrdu ? 48 : 44 },
+    input: {
+      flex: 1,
+      minHeight: isUrdu ? 48 : 44,
+      textAlign: isUrdu ? 'right' : 'left',
+    },
     clearButton: { marginEnd: -14 },
   });

@@ -47,6 +47,7 @@ export const SheetPanel = ({ isOpen, label, onClose, children }) => {
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         enablePanDownToClose
+        overDragResistanceFactor={0}
         enableBlurKeyboardOnGesture
         keyboardBlurBehavior="restore"
         topInset={insets.top + spacing.sm}

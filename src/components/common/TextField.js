@@ -81,7 +81,12 @@ const buildStyles = ({ colors, spacing, radii, isUrdu }) =>
     },
     singleLineBox: { flexDirection: 'row', alignItems: 'center', gap: 10 },
     multilineBox: { paddingBottom: spacing.md },
-    singleLineInput: { flex: 1, minHeight: 52 },
+    // Like a list title, one line stays at the UI's start edge in either script.
+    singleLineInput: {
+      flex: 1,
+      minHeight: 52,
+      textAlign: isUrdu ? 'right' : 'left',
+    },
     multilineInput: { minHeight: 132, paddingVertical: spacing.md },
     // A separate layer, so that a thicker outline does not move the text.
     outline: {

@@ -58,7 +58,7 @@ export const LedgerRow = ({ row, costs }) => {
           leading={<IconTile {...TILES_BY_REASON[row.reason]} />}
           title={title}
           subtitle={subtitle}
-          trailing={
+          value={
             <BilingualText
               variant="label"
               color={isCredit ? 'success' : 'text'}

@@ -6,6 +6,7 @@ import Svg from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useStyles } from '../../hooks/useStyles';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { BilingualText } from '../common/BilingualText';
 import { HeroBackground } from '../common/HeroBackground';
 import { Logo } from '../common/Logo';
@@ -42,7 +43,11 @@ export const WelcomeHero = () => {
             />
           </View>
         </View>
-        <BilingualText variant="brand" color="onHero">
+        <BilingualText
+          variant="brand"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          color="onHero"
+        >
           {t('appName')}
         </BilingualText>
       </View>

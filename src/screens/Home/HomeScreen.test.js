@@ -1,5 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   findButton,
@@ -7,6 +6,7 @@ import {
   queryButton,
 } from '../../../dev/testing/queries';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { setFontScale } from '../../../dev/testing/setFontScale';
 
 describe('balance', () => {
   test('shows the plan and the remaining credits', async () => {
@@ -74,13 +74,11 @@ test.each([
 });
 
 test('lays the tiles out in two columns at 200% text size', async () => {
-  const window = Dimensions.get('window');
+  await setFontScale(2);
+
   await renderApp();
 
-  await act(() => Dimensions.set({ window: { ...window, fontScale: 2 } }));
-
   expect(getButton('Documents').parent).toHaveStyle({ width: '50%' });
-  await act(() => Dimensions.set({ window }));
 });
 
 describe('team invite', () => {

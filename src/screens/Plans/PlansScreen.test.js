@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getButton, queryButton } from '../../../dev/testing/queries';
 import { renderScreen } from '../../../dev/testing/renderApp';
+import { setFontScale } from '../../../dev/testing/setFontScale';
 import { ServiceError } from '../../services/ServiceError';
 
 const ENTITLEMENT_ROUTE = 'PUT /account/entitlement';
@@ -93,6 +94,14 @@ describe('purchase', () => {
     await screen.findByText(SUCCESS_MESSAGE);
     expect(getPlanOption('All-in-One')).toHaveTextContent(/Current plan/);
     expect(queryButton('Get All-in-One')).toBeNull();
+  });
+
+  test('remains available at 200% text size', async () => {
+    await setFontScale(2);
+
+    await renderPlans();
+
+    expect(getButton('Get All-in-One')).toBeEnabled();
   });
 
   test('shows no error when it is cancelled', async () => {
