@@ -46,7 +46,7 @@ impl IntoResponse for ZipArchive {
     path = "/account/export",
     tag = "account",
     responses(
-        (status = 200, description = "The archive", content_type = "application/zip", body = ZipArchive),
+        (status = 200, description = "Archive", content_type = "application/zip", body = ZipArchive),
     ),
 )]
 pub async fn export_account(State(state): State<AppState>, user: CurrentUser) -> ZipArchive {

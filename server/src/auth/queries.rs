@@ -119,7 +119,9 @@ pub async fn find_session_user(
            JOIN accounts USING (user_id)
            JOIN active_balances USING (user_id)
            LEFT JOIN rate_limit_counters AS counter
-               ON counter.name = $2 AND counter.subject = user_id::text AND counter.expires_at > now()
+               ON counter.name = $2
+              AND counter.subject = user_id::text
+              AND counter.expires_at > now()
            WHERE sessions.id = $1 AND sessions.expires_at > now()"#,
         session_id,
         BLOCKED_REQUESTS_COUNTER,

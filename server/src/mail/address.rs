@@ -47,7 +47,8 @@ impl From<&EmailAddress> for Mailbox {
 /// Whitespace, and the direction marks around an address that was copied from Urdu text.
 fn is_invisible(character: char) -> bool {
     character.is_whitespace()
-        || matches!(character, '\u{200B}'..='\u{200F}' | '\u{202A}'..='\u{202E}' | '\u{2066}'..='\u{2069}')
+        || matches!(character, '\u{200B}'..='\u{200F}' | '\u{202A}'..='\u{202E}')
+        || matches!(character, '\u{2066}'..='\u{2069}')
 }
 
 #[cfg(test)]

@@ -102,7 +102,7 @@ pub async fn start_passkey_registration(
     request_body = NewPasskey,
     responses(
         (status = 201, description = "Passkey stored", body = PasskeySummary),
-        (status = 422, description = "`validation_failed`, `passkey_limit_reached`", body = ErrorBody),
+        (status = 422, description = "`passkey_limit_reached`", body = ErrorBody),
     ),
 )]
 pub async fn register_passkey(

@@ -1,5 +1,5 @@
 use reqwest::{Method, StatusCode};
-use serde_json::json;
+use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use super::{Operation, list_operations};
@@ -16,6 +16,10 @@ fn list_resource_operations() -> Vec<Operation> {
         route.contains('{') && !route.starts_with("/voice-previews")
     });
     operations
+}
+
+fn build_report(target_type: &str, target_id: &Value) -> Value {
+    json!({ "targetType": target_type, "targetId": target_id, "reason": "other" })
 }
 
 async fn assert_statuses(
@@ -127,7 +131,6 @@ async fn refuses_id_of_another_user_in_body(pool: PgPool) {
     let attachment_id = attachment_url
         .trim_start_matches("/media/")
         .trim_end_matches(".jpg");
-    let build_report = |target_type, target_id| json!({ "targetType": target_type, "targetId": target_id, "reason": "other" });
 
     for (method, path, body) in [
         (

@@ -106,9 +106,11 @@ impl TestServer {
                  SELECT greatest(period_end - now(), '0') + interval '1 millisecond' AS duration
                  FROM balances WHERE user_id = $1 FOR NO KEY UPDATE
              ), account AS (
-                 UPDATE accounts SET created_at = created_at - duration FROM shift WHERE user_id = $1
+                 UPDATE accounts SET created_at = created_at - duration
+                 FROM shift WHERE user_id = $1
              ), receipt AS (
-                 UPDATE receipts SET period_end = period_end - duration FROM shift WHERE user_id = $1
+                 UPDATE receipts SET period_end = period_end - duration
+                 FROM shift WHERE user_id = $1
              )
              UPDATE balances SET period_end = period_end - duration FROM shift WHERE user_id = $1",
         )
