@@ -9,7 +9,7 @@ use super::{
 };
 use crate::{
     auth::CurrentUser,
-    http::{ApiError, Page, PageQuery, ValidPath, ValidQuery},
+    http::{ApiError, CursorTime, Page, PageQuery, ValidPath, ValidQuery},
     state::AppState,
 };
 
@@ -36,7 +36,7 @@ pub async fn list_documents(
     )
     .await?;
     Ok(Json(page_query.build_page(documents, |document| {
-        (document.created_at, document.id)
+        (CursorTime(document.created_at), document.id)
     })))
 }
 

@@ -13,5 +13,5 @@ pub use extractors::{ValidBody, ValidPath, ValidQuery, validate_not_blank};
 pub use listener::{ListenerSettings, TlsListener};
 pub use middleware::apply_middleware;
 pub use openapi::{add_error_responses, build_base_document};
-pub use pagination::{Page, PageQuery};
+pub use pagination::{CursorTime, Page, PageQuery};
 pub use upload::UploadForm;

@@ -1,6 +1,7 @@
 //! Keyset pagination. A cursor is the last item's sort key, as base64url JSON.
 
 use base64::{Engine, prelude::BASE64_URL_SAFE_NO_PAD};
+use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize, de::DeserializeOwned};
 use utoipa::{IntoParams, ToSchema};
 use validator::Validate;
@@ -28,6 +29,11 @@ pub struct Page<T> {
     #[schema(required)]
     pub next_cursor: Option<String>,
 }
+
+/// A time in a sort key. As 64-bit nanoseconds it lies between the years 1677 and 2262, so a
+/// forged cursor cannot hold a time that PostgreSQL rejects.
+#[derive(Clone, Copy, Serialize, Deserialize)]
+pub struct CursorTime(#[serde(with = "chrono::serde::ts_nanoseconds")] pub DateTime<Utc>);
 
 impl PageQuery {
     /// Returns the sort key after which the page starts, or `None` for the first page.

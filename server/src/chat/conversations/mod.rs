@@ -9,7 +9,10 @@ use uuid::Uuid;
 
 pub use handlers::build_router;
 
-use crate::language::{strip_markdown, truncate_text};
+use crate::{
+    http::CursorTime,
+    language::{strip_markdown, truncate_text},
+};
 
 const MAX_PREVIEW_CHARACTERS: usize = 120;
 
@@ -57,14 +60,14 @@ pub struct ConversationRow {
 #[derive(Clone, Copy, Serialize, Deserialize)]
 pub struct ConversationSortKey {
     is_pinned: bool,
-    updated_at: DateTime<Utc>,
+    updated_at: CursorTime,
     id: Uuid,
 }
 
 impl ConversationSortKey {
     pub const MAX: Self = Self {
         is_pinned: true,
-        updated_at: DateTime::<Utc>::MAX_UTC,
+        updated_at: CursorTime(DateTime::<Utc>::MAX_UTC),
         id: Uuid::max(),
     };
 }
@@ -73,7 +76,7 @@ impl ConversationRow {
     pub fn sort_key(&self) -> ConversationSortKey {
         ConversationSortKey {
             is_pinned: self.is_pinned,
-            updated_at: self.updated_at,
+            updated_at: CursorTime(self.updated_at),
             id: self.id,
         }
     }

@@ -1,4 +1,3 @@
-use chrono::DateTime;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -43,8 +42,7 @@ pub async fn list_conversations(
         user_id,
         search_query,
         cursor.is_pinned,
-        // A cursor is client input, and chrono accepts years before PostgreSQL's range.
-        cursor.updated_at.max(DateTime::UNIX_EPOCH),
+        cursor.updated_at.0,
         cursor.id,
         row_limit,
     )
