@@ -1,7 +1,8 @@
 //! The HTTP API of the Khayal assistant.
 //!
 //! `app` and `state` compose the modules. The infrastructure modules (`config`, `database`,
-//! `http`, `jobs`, `language`, `mail`, `media` and `providers`) never import a feature.
+//! `http`, `jobs`, `language`, `mail`, `media`, `providers` and `telemetry`) never import a
+//! feature.
 
 pub mod accounts;
 pub mod app;
@@ -31,4 +32,5 @@ pub mod reports;
 pub mod settings;
 pub mod state;
 pub mod teams;
+pub mod telemetry;
 pub mod voices;

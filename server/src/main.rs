@@ -1,5 +1,7 @@
 use clap::Parser;
-use khayal_server::{app, database, documents, http, settings::Settings, state::AppState};
+use khayal_server::{
+    app, database, documents, http, settings::Settings, state::AppState, telemetry,
+};
 use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
 use tracing_subscriber::{EnvFilter, filter::LevelFilter};
@@ -35,6 +37,7 @@ async fn run_server(settings: Settings) -> anyhow::Result<()> {
     let listener = http::TlsListener::bind(&settings.listener).await?;
     let state = AppState::new(settings, pool)?;
     database::apply_migrations(&state.pool).await?;
+    telemetry::start_exporter(&state).await?;
     cancel_on_termination_signal(state.shutdown.clone())?;
     app::serve_api(state, listener).await
 }

@@ -2,13 +2,15 @@
 
 use crate::{
     accounts, auth, chat, config, creations, database, documents, http, jobs, mail, media,
-    providers, voices,
+    providers, telemetry, voices,
 };
 
 #[derive(clap::Parser)]
 pub struct Settings {
     #[command(flatten)]
     pub listener: http::ListenerSettings,
+    #[command(flatten)]
+    pub metrics: telemetry::MetricsSettings,
     #[command(flatten)]
     pub database: database::DatabaseSettings,
     #[command(flatten)]

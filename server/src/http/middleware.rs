@@ -1,9 +1,13 @@
-use std::{any::Any, time::Duration};
+use std::{
+    any::Any,
+    time::{Duration, Instant},
+};
 
 use axum::{
     Router,
     extract::{MatchedPath, Request},
     http::{Extensions, HeaderMap, StatusCode, Version, header},
+    middleware::{Next, from_fn},
     response::{IntoResponse, Response},
 };
 use tower_http::{
@@ -17,6 +21,7 @@ use tracing::{Level, Span};
 use uuid::Uuid;
 
 use super::{ApiError, ErrorCode};
+use crate::telemetry;
 
 const BODY_INACTIVITY_TIMEOUT: Duration = Duration::from_secs(30);
 
@@ -39,7 +44,18 @@ pub fn apply_middleware(router: Router) -> Router {
         .layer(RequestBodyTimeoutLayer::new(BODY_INACTIVITY_TIMEOUT))
         .layer(compression)
         .layer(CatchPanicLayer::custom(build_panic_response))
+        .layer(from_fn(measure_request))
         .layer(tracing)
+}
+
+async fn measure_request(request: Request, next: Next) -> Response {
+    let start_time = Instant::now();
+    let method = request.method().clone();
+    let matched_path = request.extensions().get::<MatchedPath>().cloned();
+    let response = next.run(request).await;
+    let route = matched_path.as_ref().map(MatchedPath::as_str);
+    telemetry::record_http_request(&method, route, response.status(), start_time.elapsed());
+    response
 }
 
 /// Only JSON is compressed: compression would buffer reply streams and disable media ranges.

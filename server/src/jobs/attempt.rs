@@ -1,11 +1,15 @@
 //! Runs one attempt at a job under its lease.
 
-use std::{panic::AssertUnwindSafe, time::Duration};
+use std::{
+    panic::AssertUnwindSafe,
+    time::{Duration, Instant},
+};
 
 use futures::FutureExt;
 use sqlx::PgPool;
 
 use super::{AbandonReason, Job, JobHandler, queries, worker::Worker};
+use crate::telemetry;
 
 pub(super) const LEASE_DURATION: Duration = Duration::from_secs(30);
 const LEASE_RENEWAL_INTERVAL: Duration = Duration::from_secs(10);
@@ -18,9 +22,14 @@ pub(super) async fn run_attempt(worker: &Worker<impl JobHandler>, job: &Job) -> 
         return abandon_exhausted_job(worker, job).await;
     }
 
+    let start_time = Instant::now();
+    let attempt = run_handler(&worker.handler, job).inspect(|result| {
+        let kind = worker.options.kind.as_label();
+        telemetry::record_job_attempt(kind, result.is_ok(), start_time.elapsed());
+    });
     let pool = &worker.state.pool;
     let retry_delay = tokio::select! {
-        result = run_handler(&worker.handler, job) => match result {
+        result = attempt => match result {
             Ok(()) => {
                 queries::delete_leased_job(pool, job).await?;
                 return Ok(());
@@ -76,6 +85,7 @@ async fn abandon_exhausted_job(worker: &Worker<impl JobHandler>, job: &Job) -> a
             .await?;
         transaction.commit().await?;
         tracing::error!("job abandoned after its last attempt");
+        telemetry::record_abandoned_job(worker.options.kind.as_label(), reason.as_label());
     }
     Ok(())
 }

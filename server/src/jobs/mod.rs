@@ -11,13 +11,15 @@ mod worker;
 
 use std::collections::HashMap;
 
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use tokio::sync::Notify;
 use uuid::Uuid;
 
 pub use periodic::start_periodic_task;
 pub use queries::{cancel_jobs, enqueue_delayed_job, enqueue_job};
 pub use worker::{JobSettings, WorkerOptions, start_worker};
+
+use crate::telemetry;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, sqlx::Type)]
 #[sqlx(type_name = "job_kind", rename_all = "snake_case")]
@@ -43,6 +45,19 @@ impl JobKind {
         Self::Document,
         Self::AccountErasure,
     ];
+
+    fn as_label(self) -> &'static str {
+        match self {
+            Self::Image => "image",
+            Self::Video => "video",
+            Self::Audio => "audio",
+            Self::VideoDeletion => "video_deletion",
+            Self::VoiceCloning => "voice_cloning",
+            Self::VoiceDeletion => "voice_deletion",
+            Self::Document => "document",
+            Self::AccountErasure => "account_erasure",
+        }
+    }
 }
 
 /// One attempt at a job.
@@ -68,6 +83,15 @@ impl Job {
 pub enum AbandonReason {
     TimedOut,
     AttemptsExhausted,
+}
+
+impl AbandonReason {
+    fn as_label(self) -> &'static str {
+        match self {
+            Self::TimedOut => "timed_out",
+            Self::AttemptsExhausted => "attempts_exhausted",
+        }
+    }
 }
 
 pub trait JobHandler: Send + Sync + 'static {
@@ -108,4 +132,16 @@ impl JobQueue {
     async fn wait_for_wake_signal(&self, kind: JobKind) {
         self.wake_signals[&kind].notified().await;
     }
+}
+
+/// Updates the metrics of every kind's queue, which all replicas share.
+pub async fn measure_queues(pool: &PgPool) -> sqlx::Result<()> {
+    for queue in queries::list_queue_sizes(pool).await? {
+        telemetry::record_job_queue(
+            queue.kind.as_label(),
+            queue.job_count,
+            queue.oldest_age_seconds,
+        );
+    }
+    Ok(())
 }

@@ -10,7 +10,7 @@ use super::{
     attempt::{LEASE_DURATION, run_attempt},
     queries, start_periodic_task,
 };
-use crate::state::AppState;
+use crate::{state::AppState, telemetry};
 
 const DEADLINE_CHECK_INTERVAL: Duration = Duration::from_secs(2);
 
@@ -96,6 +96,7 @@ impl<H: JobHandler> Worker<H> {
 
     async fn abandon_overdue_jobs(self: Arc<Self>) -> anyhow::Result<()> {
         let kind = self.options.kind;
+        let reason = AbandonReason::TimedOut;
         loop {
             let mut transaction = self.state.pool.begin().await?;
             let Some(subject_id) = queries::delete_overdue_job(&mut transaction, kind).await?
@@ -103,10 +104,11 @@ impl<H: JobHandler> Worker<H> {
                 return Ok(());
             };
             self.handler
-                .abandon_job(&mut transaction, subject_id, AbandonReason::TimedOut)
+                .abandon_job(&mut transaction, subject_id, reason)
                 .await?;
             transaction.commit().await?;
             tracing::warn!(?kind, %subject_id, "job timed out");
+            telemetry::record_abandoned_job(kind.as_label(), reason.as_label());
         }
     }
 }

@@ -1,5 +1,5 @@
 use std::sync::Arc;
-use std::time::Duration;
+use std::time::{Duration, Instant};
 
 use bytes::{Bytes, BytesMut};
 use reqwest::header::HeaderMap;
@@ -12,6 +12,7 @@ use tokio::sync::{OwnedSemaphorePermit, Semaphore};
 use url::Url;
 
 use super::{ProviderError, RetryPolicy};
+use crate::telemetry;
 
 /// llama.cpp and uvicorn close idle connections after 5 s.
 const POOL_IDLE_TIMEOUT: Duration = Duration::from_secs(4);
@@ -19,6 +20,7 @@ const MAX_ERROR_BODY_BYTES: usize = 1024 * 1024;
 
 /// The validated settings of one capability.
 pub(super) struct Endpoint {
+    pub capability: &'static str,
     pub base_url: Url,
     pub model: String,
     pub api_key: Option<SecretString>,
@@ -132,7 +134,7 @@ impl ProviderClient {
             let response = send_once(build_request()).await?;
             read_response(response, options.max_response_bytes).await
         };
-        run_with_timeout(options.timeout, async {
+        self.run_call(options.timeout, async {
             let _permit = self.acquire_permit().await;
             options.retry_policy.run_with_retries(start_attempt).await
         })
@@ -154,7 +156,7 @@ impl ProviderClient {
         timeout: Duration,
         build_request: impl Fn() -> RequestBuilder,
     ) -> Result<(Response, OwnedSemaphorePermit), ProviderError> {
-        run_with_timeout(timeout, async {
+        self.run_call(timeout, async {
             let permit = self.acquire_permit().await;
             let response = RetryPolicy::Idempotent
                 .run_with_retries(|| send_once(build_request()))
@@ -168,14 +170,24 @@ impl ProviderClient {
         let permit = Arc::clone(&self.permits).acquire_owned().await;
         permit.expect("the semaphore is never closed")
     }
-}
 
-async fn run_with_timeout<T>(
-    timeout: Duration,
-    call: impl Future<Output = Result<T, ProviderError>>,
-) -> Result<T, ProviderError> {
-    let result = tokio::time::timeout(timeout, call).await;
-    result.map_err(|_| ProviderError::Timeout)?
+    /// Applies `timeout` to `call`, and records its outcome and duration.
+    async fn run_call<T>(
+        &self,
+        timeout: Duration,
+        call: impl Future<Output = Result<T, ProviderError>>,
+    ) -> Result<T, ProviderError> {
+        let start_time = Instant::now();
+        let result = tokio::time::timeout(timeout, call)
+            .await
+            .unwrap_or(Err(ProviderError::Timeout));
+        let outcome = match &result {
+            Ok(_) => "success",
+            Err(error) => error.as_label(),
+        };
+        telemetry::record_provider_call(self.endpoint.capability, outcome, start_time.elapsed());
+        result
+    }
 }
 
 async fn send_once(request: RequestBuilder) -> Result<Response, ProviderError> {

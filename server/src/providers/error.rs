@@ -69,6 +69,20 @@ impl From<serde_json::Error> for ProviderError {
 }
 
 impl ProviderError {
+    pub(super) fn as_label(&self) -> &'static str {
+        match self {
+            Self::Blocked => "blocked",
+            Self::ContextOverflow => "context_overflow",
+            Self::Timeout => "timeout",
+            Self::Transport(_) => "transport_error",
+            Self::InvalidResponse(_) => "invalid_response",
+            Self::Status { status, .. } if *status == StatusCode::TOO_MANY_REQUESTS => {
+                "rate_limited"
+            }
+            Self::Status { .. } => "error_status",
+        }
+    }
+
     /// Classifies an error response, or an error event inside a stream.
     pub(super) fn from_response(status: StatusCode, headers: &HeaderMap, body: Bytes) -> Self {
         let json: Value = serde_json::from_slice(&body).unwrap_or_default();

@@ -51,6 +51,7 @@ macro_rules! declare_endpoint_settings {
                 transport_policy.validate_http_url(concat!($prefix, "_BASE_URL"), &base_url)?;
                 let model = self.model.clone();
                 let endpoint = Endpoint {
+                    capability: $flag,
                     base_url,
                     model: model.context(concat!($prefix, "_MODEL is required"))?,
                     api_key: self.api_key.clone(),

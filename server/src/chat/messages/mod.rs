@@ -31,6 +31,18 @@ pub enum MessageStatus {
     Blocked,
 }
 
+impl MessageStatus {
+    pub fn as_label(self) -> &'static str {
+        match self {
+            Self::Streaming => "streaming",
+            Self::Done => "done",
+            Self::Stopped => "stopped",
+            Self::Failed => "failed",
+            Self::Blocked => "blocked",
+        }
+    }
+}
+
 #[derive(Clone, Copy, Debug, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "reply_error_code", rename_all = "snake_case")]

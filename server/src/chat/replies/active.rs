@@ -10,6 +10,7 @@ use tokio_util::sync::CancellationToken;
 use uuid::Uuid;
 
 use super::ReplyContent;
+use crate::telemetry;
 
 #[derive(Clone)]
 pub struct ActiveReplies {
@@ -62,6 +63,7 @@ impl ActiveReplies {
             stop: publisher.stop.clone(),
         };
         subscriptions.insert(publisher.reply_id, subscription);
+        telemetry::record_active_replies(subscriptions.len());
         Some(publisher)
     }
 
@@ -74,6 +76,13 @@ impl ActiveReplies {
         if let Some(subscription) = self.find_subscription(reply_id) {
             subscription.stop.cancel();
         }
+    }
+
+    fn remove_subscription(&self, reply_id: Uuid) -> Option<ReplySubscription> {
+        let mut subscriptions = self.lock_subscriptions();
+        let subscription = subscriptions.remove(&reply_id);
+        telemetry::record_active_replies(subscriptions.len());
+        subscription
     }
 
     fn lock_subscriptions(&self) -> MutexGuard<'_, HashMap<Uuid, ReplySubscription>> {
@@ -91,11 +100,7 @@ impl ReplyPublisher {
 
 impl Drop for ReplyPublisher {
     fn drop(&mut self) {
-        let subscription = self
-            .active_replies
-            .lock_subscriptions()
-            .remove(&self.reply_id);
-        if let Some(subscription) = subscription {
+        if let Some(subscription) = self.active_replies.remove_subscription(self.reply_id) {
             subscription.finished.cancel();
         }
     }

@@ -17,6 +17,7 @@ use crate::{
     },
     credits, media_files, rate_limits,
     state::AppState,
+    telemetry,
 };
 
 pub const SWEEP_INTERVAL: Duration = Duration::from_secs(5);
@@ -121,9 +122,20 @@ async fn finish_reply(
     Ok(())
 }
 
-/// Commits the final status together with any refund. Returns false, and changes nothing, when
-/// the reply is no longer `streaming`.
+/// Returns false, and changes nothing, when the reply is no longer `streaming`.
 async fn store_outcome(pool: &PgPool, key: ReplyKey, outcome: &ReplyOutcome) -> sqlx::Result<bool> {
+    let is_stored = commit_status_and_refund(pool, key, outcome).await?;
+    if is_stored {
+        telemetry::record_finished_reply(outcome.status.as_label());
+    }
+    Ok(is_stored)
+}
+
+async fn commit_status_and_refund(
+    pool: &PgPool,
+    key: ReplyKey,
+    outcome: &ReplyOutcome,
+) -> sqlx::Result<bool> {
     if outcome.has_text() {
         return queries::finish_reply(&mut *pool.acquire().await?, key, outcome).await;
     }

@@ -23,6 +23,7 @@ async fn startup_names_missing_or_invalid_setting_without_its_secret(pool: PgPoo
         ),
         ("LISTEN_ADDRESS", Some("127.0.0.1")),
         ("MAIL_FROM", Some("Khayal")),
+        ("METRICS_ADDRESS", Some("127.0.0.1")),
         ("MODERATION_BASE_URL", None),
         ("PASSKEY_ORIGINS", Some("android:apk-key-hash:AB:CD")),
         ("PASSKEY_ORIGINS", Some("localhost:5173")),

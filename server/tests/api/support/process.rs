@@ -49,6 +49,10 @@ impl TestServer {
 }
 
 impl ServerProcess {
+    pub fn read_log(&self) -> String {
+        std::fs::read_to_string(self.log_file.path()).unwrap()
+    }
+
     pub async fn send_sigkill(mut self) {
         self.child.kill().await.unwrap();
     }
@@ -63,6 +67,6 @@ impl ServerProcess {
             .unwrap();
         let status = self.child.wait().await.unwrap();
         assert!(status.success(), "{status}");
-        std::fs::read_to_string(self.log_file.path()).unwrap()
+        self.read_log()
     }
 }
