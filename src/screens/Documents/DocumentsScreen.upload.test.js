@@ -105,7 +105,7 @@ test('offers no Retry for an unsupported file', async () => {
   await startUpload(user);
 
   expect(
-    await screen.findByText("This type of file isn't supported."),
+    await screen.findByText(/isn't supported. Save it as PDF/),
   ).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
 });
