@@ -23,6 +23,7 @@ function startProcess(command, commandArguments, { env, stdio } = {}) {
   });
 
   return {
+    processId: child.pid,
     stdout: child.stdout,
     stderr: child.stderr,
     exitStatus,

@@ -68,7 +68,8 @@ async function startServer({ binaryPath, settings, onLogEntry }) {
       }
     });
   });
-  return { url: `https://${address}`, failure, stop: server.stop };
+  const { processId, stop } = server;
+  return { url: `https://${address}`, processId, failure, stop };
 }
 
 module.exports = { buildServer, runCargo, startServer };
