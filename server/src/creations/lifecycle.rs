@@ -104,8 +104,13 @@ pub async fn fail_creation(
     let Some(creation) = creation else {
         return Ok(());
     };
-    // The images of a request are blocked one by one, and the request counts once.
-    if status == CreationStatus::Blocked && creation.request_id == creation_id {
+    // A request counts once, however many of its images are blocked. The refund has locked the
+    // balance, so simultaneously blocked images reach this query one at a time.
+    if status == CreationStatus::Blocked
+        && queries::count_blocked_creations(connection, creation.user_id, creation.request_id)
+            .await?
+            == 1
+    {
         rate_limits::record_blocked_request(connection, creation.user_id).await?;
     }
     release_provider_job(connection, creation_id, creation.kind).await
