@@ -123,7 +123,7 @@ pub async fn generate_audio(
     let voice = voices::find_voice(state, creation.user_id, voice_id)
         .await?
         .ok_or(SynthesisError::VoiceUnavailable)?;
-    let wav_segments = voices::synthesize_speech(state, &voice, &creation.prompt).await?;
+    let wav_segments = voices::synthesize_speech(state, &voice, &spoken_text).await?;
     let speech = media::encode_speech(&wav_segments).await?;
     Ok(CreationOutput {
         file_name: store_file(state, creation.user_id, MediaFormat::M4a, speech.m4a).await?,

@@ -1,7 +1,7 @@
 //! `/audio/voices`, as vLLM-Omni and SGLang-Omni implement it.
 
 use bytes::Bytes;
-use reqwest::{Method, StatusCode};
+use reqwest::Method;
 use serde_json::json;
 use uuid::Uuid;
 
@@ -54,15 +54,9 @@ impl CloningProvider {
         provider_voice_id: Uuid,
     ) -> Result<Option<Bytes>, ProviderError> {
         let voice_name = build_voice_name(provider_voice_id);
-        match self
-            .speech
+        self.speech
             .synthesize_wav(text, self.speech.model(), &voice_name)
             .await
-        {
-            // This error is dropped, not logged: its message can list every user's voice.
-            Err(error) if is_unknown_voice_error(&error) => Ok(None),
-            result => result.map(Some),
-        }
     }
 
     /// Also succeeds if the engine does not know `provider_voice_id`.
@@ -74,16 +68,4 @@ impl CloningProvider {
 
 fn build_voice_name(provider_voice_id: Uuid) -> String {
     provider_voice_id.simple().to_string()
-}
-
-fn is_unknown_voice_error(error: &ProviderError) -> bool {
-    let ProviderError::Status {
-        status: StatusCode::BAD_REQUEST,
-        message,
-        ..
-    } = error
-    else {
-        return false;
-    };
-    message.starts_with("Invalid voice") || message.starts_with("Unknown voice")
 }

@@ -1,7 +1,7 @@
 //! `POST /audio/speech`
 
 use bytes::Bytes;
-use reqwest::{Method, multipart::Part};
+use reqwest::{Method, StatusCode, multipart::Part};
 use serde_json::json;
 
 use super::{CallOptions, ProviderClient, ProviderError};
@@ -24,13 +24,14 @@ impl SpeechProvider {
         self.client.max_concurrency()
     }
 
-    /// Returns `text` spoken by `model` in `voice`, as a WAV file that is not yet validated.
+    /// Returns `text` spoken by `model` in `voice`, as a WAV file that is not yet validated, or
+    /// `None` if the engine does not know `voice`.
     pub async fn synthesize_wav(
         &self,
         text: &str,
         model: &str,
         voice: &str,
-    ) -> Result<Bytes, ProviderError> {
+    ) -> Result<Option<Bytes>, ProviderError> {
         let body = self.client.build_json_body(json!({
             "model": model,
             "input": text,
@@ -46,7 +47,11 @@ impl SpeechProvider {
                 .build_request(Method::POST, "audio/speech")
                 .json(&body)
         };
-        let response = self.client.send(options, build_request).await?;
+        let response = match self.client.send(options, build_request).await {
+            // This error is dropped, not logged: its message can list every user's cloned voice.
+            Err(error) if is_unknown_voice_error(&error) => return Ok(None),
+            result => result?,
+        };
         if response
             .headers
             .get("x-audio-truncated")
@@ -54,7 +59,7 @@ impl SpeechProvider {
         {
             return Err(ProviderError::InvalidResponse("speech is truncated".into()));
         }
-        Ok(response.body)
+        Ok(Some(response.body))
     }
 }
 
@@ -64,4 +69,16 @@ pub(super) fn build_wav_part(wav: &Bytes) -> Part {
         .file_name("audio.wav")
         .mime_str("audio/wav")
         .expect("audio/wav is a valid MIME type")
+}
+
+fn is_unknown_voice_error(error: &ProviderError) -> bool {
+    let ProviderError::Status {
+        status: StatusCode::BAD_REQUEST,
+        message,
+        ..
+    } = error
+    else {
+        return false;
+    };
+    message.starts_with("Invalid voice") || message.starts_with("Unknown voice")
 }

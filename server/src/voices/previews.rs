@@ -91,7 +91,10 @@ async fn get_or_create_preview(
     {
         let wav = provider
             .synthesize_wav(get_preview_text(language), model, &variant.voice)
-            .await?;
+            .await?
+            .ok_or_else(|| {
+                ProviderError::InvalidResponse(format!("voice `{}` is unknown", variant.voice))
+            })?;
         let speech = media::encode_speech(&[wav])
             .await
             .map_err(convert_encoding_error)?;

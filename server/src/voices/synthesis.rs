@@ -14,7 +14,7 @@ use crate::{
 
 #[derive(Debug, thiserror::Error)]
 pub enum SynthesisError {
-    #[error("the voice was deleted or its provider is not configured")]
+    #[error("the voice is deleted, unknown to its provider or has no configured provider")]
     VoiceUnavailable,
     #[error(transparent)]
     Provider(#[from] ProviderError),
@@ -32,15 +32,14 @@ pub fn has_speakable_text(markdown: &str) -> bool {
     contains_word(&language::strip_markdown(markdown))
 }
 
-/// Returns the prose of `markdown` as consecutive WAV files, or none if it has no words. The
-/// caller has moderated the text.
+/// Returns `prose` as consecutive WAV files, or none if it has no words. The caller has removed
+/// its Markdown and moderated the result.
 pub async fn synthesize_speech(
     state: &AppState,
     voice: &SpeakingVoice,
-    markdown: &str,
+    prose: &str,
 ) -> Result<Vec<Bytes>, SynthesisError> {
-    let text = language::strip_markdown(markdown);
-    let mut segments = language::split_into_segments(&text, SpeechProvider::MAX_INPUT_CHARACTERS);
+    let mut segments = language::split_into_segments(prose, SpeechProvider::MAX_INPUT_CHARACTERS);
     segments.retain(|segment| contains_word(segment));
 
     let mut wav_segments = Vec::new();
@@ -106,7 +105,10 @@ async fn synthesize_in_stock_voice(
     let (provider, model) = variant
         .find_engine(&state.providers)
         .ok_or(SynthesisError::VoiceUnavailable)?;
-    Ok(provider.synthesize_wav(text, model, &variant.voice).await?)
+    provider
+        .synthesize_wav(text, model, &variant.voice)
+        .await?
+        .ok_or(SynthesisError::VoiceUnavailable)
 }
 
 /// Registers the voice again, once, if the provider has lost it.
