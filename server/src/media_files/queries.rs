@@ -3,9 +3,7 @@ use std::time::Duration;
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
-use super::{
-    DELETION_RETRY_DELAY, SWEEP_BATCH_SIZE, UNFINISHED_WRITE_LIFETIME, UNREFERENCED_FILE_LIFETIME,
-};
+use super::{DELETION_RETRY_DELAY, SWEEP_BATCH_SIZE, UNFINISHED_WRITE_LIFETIME};
 use crate::media::MediaFormat;
 
 pub struct StoredFile {
@@ -79,12 +77,16 @@ pub(super) async fn insert_file(
     Ok(result.rows_affected() == 1)
 }
 
-pub(super) async fn mark_file_stored(pool: &PgPool, name: &str) -> sqlx::Result<()> {
+pub(super) async fn mark_file_stored(
+    pool: &PgPool,
+    name: &str,
+    lifetime: Duration,
+) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE media_files SET status = 'stored', expires_at = now() + make_interval(secs => $2)
          WHERE name = $1 AND status = 'writing'",
         name,
-        UNREFERENCED_FILE_LIFETIME.as_secs_f64(),
+        lifetime.as_secs_f64(),
     )
     .execute(pool)
     .await?;

@@ -70,6 +70,27 @@ async fn speaks_prose_without_markdown(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn speaks_exactly_the_moderated_prose(pool: PgPool) {
+    let (server, chat) = start_test_chat(pool).await;
+    server.providers.flag_text("Forbidden");
+    server.enqueue_reply("Type `&#70;orbidden` here.");
+
+    chat.send_voice_turn().await;
+
+    assert_eq!(list_spoken_texts(&server), ["Type &#70;orbidden here."]);
+}
+
+#[sqlx::test]
+async fn speaks_reply_that_is_only_a_number(pool: PgPool) {
+    let (server, chat) = start_test_chat(pool).await;
+    server.enqueue_reply("1947.");
+
+    chat.send_voice_turn().await;
+
+    assert_eq!(list_spoken_texts(&server), ["1947."]);
+}
+
+#[sqlx::test]
 async fn speaks_at_most_400_characters(pool: PgPool) {
     let (server, chat) = start_test_chat(pool).await;
     let sentence_of_150_characters = "word ".repeat(29) + "last. ";
@@ -117,6 +138,22 @@ async fn erases_delivered_segment_of_blocked_reply(pool: PgPool) {
     let reply = stream.read_to_end().await;
 
     get_audio(&chat, &reply.audio_segments[0]["url"])
+        .await
+        .assert_status(StatusCode::NOT_FOUND);
+}
+
+#[sqlx::test]
+async fn expires_segment_even_if_reply_never_finishes(pool: PgPool) {
+    let (server, chat) = start_test_chat(pool).await;
+    server.enqueue_paused_reply("Boil water. ", "Add tea.");
+    let mut stream = chat.start_voice_turn().await;
+    stream.read_until("audio").await;
+
+    server
+        .execute_sql("UPDATE media_files SET expires_at = expires_at - interval '10 minutes'")
+        .await;
+
+    get_audio(&chat, &stream.events.audio_segments[0]["url"])
         .await
         .assert_status(StatusCode::NOT_FOUND);
 }
