@@ -46,7 +46,7 @@ pub async fn get_catalog(State(state): State<AppState>) -> Json<CatalogResponse>
             video: state.providers.video.is_some(),
             speech: state.providers.speech.is_some(),
             transcription: state.providers.transcription.is_some(),
-            cloning: state.providers.cloning.is_some(),
+            cloning: state.providers.supports_cloning(),
             passkeys: state.authenticator.supports_passkeys(),
             billing: state.receipt_verifier.is_configured(),
         },

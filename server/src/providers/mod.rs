@@ -106,6 +106,11 @@ impl Providers {
         );
         Ok(providers)
     }
+
+    /// Every feature that speaks in a cloned voice also requires the speech provider.
+    pub fn supports_cloning(&self) -> bool {
+        self.cloning.is_some() && self.speech.is_some()
+    }
 }
 
 /// Logs `error`, because a provider's message is never sent to a client.

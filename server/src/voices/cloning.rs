@@ -45,7 +45,7 @@ pub async fn clone_voice(
         drop(connection);
         return wait_for_profile(state, job_ids[0]).await;
     }
-    if state.providers.cloning.is_none() {
+    if !state.providers.supports_cloning() {
         return Err(ApiError::capability_unavailable("cloning"));
     }
     check_voice_limit(&mut connection, user).await?;

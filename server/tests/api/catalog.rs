@@ -35,3 +35,12 @@ async fn reports_only_configured_capabilities(pool: PgPool) {
     });
     assert_eq!(catalog["capabilities"], expected_capabilities);
 }
+
+#[sqlx::test]
+async fn reports_cloning_as_unavailable_without_speech(pool: PgPool) {
+    let server = start_test_server_with(pool, &[("SPEECH_BASE_URL", None)]).await;
+
+    let catalog = server.create_anonymous_client().get_json("/catalog").await;
+
+    assert_eq!(catalog["capabilities"]["cloning"], false);
+}

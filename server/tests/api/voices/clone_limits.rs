@@ -6,7 +6,7 @@ use sqlx::PgPool;
 use crate::{
     creations::{PROMPT, build_audio_request},
     provider_mock::{DEFAULT_TRANSCRIPT, Gate, MockResponse, TRANSCRIPTION},
-    support::{Plan, TestResponse, build_speech_wav, start_test_server},
+    support::{Plan, TestResponse, build_speech_wav, start_test_server, start_test_server_with},
 };
 
 #[sqlx::test]
@@ -95,4 +95,15 @@ async fn replaces_locked_default_voice_with_stock_voice(pool: PgPool) {
         .await;
 
     assert_eq!(creation["params"]["voiceId"], "default");
+}
+
+#[sqlx::test]
+async fn refuses_clone_that_could_not_speak(pool: PgPool) {
+    let server = start_test_server_with(pool, &[("SPEECH_BASE_URL", None)]).await;
+    let client = server.sign_in_user(Plan::AllInOne).await;
+
+    let response = client.post_voice_sample(build_speech_wav(30.0)).await;
+
+    response.assert_error(StatusCode::SERVICE_UNAVAILABLE, "capability_unavailable");
+    assert_eq!(client.get_credit_balance().await, 2_000);
 }
