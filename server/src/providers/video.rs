@@ -153,7 +153,7 @@ fn is_valid_job_id(job_id: &str) -> bool {
 /// A restarted engine answers 404, and vLLM-Omni sends a failed job with an HTTP error status.
 fn is_job_failure(error: &ProviderError) -> bool {
     match error {
-        ProviderError::Blocked => true,
+        ProviderError::Blocked | ProviderError::ContextOverflow => true,
         ProviderError::Status { status, body, .. } => {
             *status == StatusCode::NOT_FOUND
                 || serde_json::from_slice::<Value>(body).is_ok_and(|job| job["status"] == "failed")

@@ -56,6 +56,15 @@ async fn refunds_failed_job_sent_with_error_status(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn refunds_failed_job_whose_error_mentions_context(pool: PgPool) {
+    let job =
+        json!({ "status": "failed", "error": { "message": "prompt exceeds context length" } });
+    let response = MockResponse::json(job).with_status(StatusCode::BAD_REQUEST);
+
+    assert_video_is_refunded(pool, &VIDEO_STATUS, response, "failed").await;
+}
+
+#[sqlx::test]
 async fn refunds_job_that_provider_filter_refused(pool: PgPool) {
     let job = json!({ "status": "failed", "error": { "code": "moderation_blocked" } });
 
