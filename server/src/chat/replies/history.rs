@@ -20,6 +20,8 @@ pub(super) struct HistoryTurn {
 pub struct History {
     /// Oldest first.
     pub(super) turns: Vec<HistoryTurn>,
+    /// The language of the newest turn, even if that turn is too long to be in `turns`.
+    pub(super) last_language: Option<ReplyLanguage>,
 }
 
 impl History {
@@ -48,6 +50,7 @@ impl History {
         let mut turns =
             queries::list_history_turns(connection, conversation_id, turn_number, turn_limit)
                 .await?;
+        let last_language = turns.first().map(|turn| turn.language);
 
         let mut character_count = prompt_text.chars().count();
         turns.retain(|turn| {
@@ -68,7 +71,10 @@ impl History {
         }
 
         turns.reverse();
-        Ok(Self { turns })
+        Ok(Self {
+            turns,
+            last_language,
+        })
     }
 
     pub fn has_photo(&self) -> bool {

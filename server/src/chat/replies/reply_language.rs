@@ -13,7 +13,7 @@ pub fn select_reply_language(
     let language = detect_requested_language(&prompt.text)
         .or(get_configured_language(preferences))
         .or_else(|| detect_language(&prompt.text))
-        .or(history.turns.last().map(|turn| turn.language))
+        .or(history.last_language)
         .unwrap_or_else(|| get_fallback_language(&prompt.text, preferences));
 
     // Speech engines cannot pronounce Roman Urdu.

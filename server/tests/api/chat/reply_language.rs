@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::start_test_chat;
+use super::{start_test_chat, start_test_chat_with};
 
 /// Sends `texts` in one conversation, and returns the language that each request names.
 async fn list_requested_languages(pool: PgPool, preferences: Value, texts: &[&str]) -> Vec<String> {
@@ -35,6 +35,17 @@ async fn keeps_conversation_language_for_ambiguous_messages(pool: PgPool) {
     let languages = list_requested_languages(pool, json!({}), &texts).await;
 
     assert_eq!(languages, ["Roman Urdu"; 3]);
+}
+
+#[sqlx::test]
+async fn keeps_language_of_turn_that_exceeds_context_limit(pool: PgPool) {
+    let (server, chat) =
+        start_test_chat_with(pool, &[("CHAT_MAX_CONTEXT_CHARACTERS", Some("10"))]).await;
+    chat.send_message("mujhe chutti ki darkhwast likh do").await;
+
+    chat.send_message("ok").await;
+
+    assert_eq!(server.get_last_reply_language(), "Roman Urdu");
 }
 
 #[sqlx::test]
