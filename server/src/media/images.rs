@@ -17,11 +17,13 @@ const PHOTO_QUALITY: u8 = 85;
 const GENERATED_MAX_EDGE: u32 = 4096;
 const GENERATED_MAX_PIXELS: u64 = 4096 * 4096;
 const GENERATED_QUALITY: u8 = 92;
+/// 8-bit RGBA. An image with 16-bit channels gets a proportionally lower pixel limit.
+const MAX_BYTES_PER_PIXEL: u64 = 4;
 const MAX_THUMBNAIL_BYTES: usize = 40_000;
 /// Longest edge and JPEG quality, tried in order. The last pair is small enough for any image.
 const THUMBNAIL_ENCODINGS: [(u32, u8); 5] = [(640, 75), (512, 65), (384, 60), (256, 55), (128, 50)];
 
-/// A 64-megapixel photo decodes to about 200 MB, so few images are processed at once.
+/// A 64-megapixel photo decodes to at most 256 MB, so few images are processed at once.
 static PROCESSING_PERMITS: Semaphore = Semaphore::const_new(4);
 
 pub struct ProcessedImage {
@@ -91,7 +93,9 @@ fn decode_image(
     let mut decoder = reader.into_decoder().map_err(convert_error)?;
     // `from_decoder` applies no allocation limit, so the header's dimensions are checked first.
     let (width, height) = decoder.dimensions();
-    if u64::from(width) * u64::from(height) > max_pixels {
+    if u64::from(width) * u64::from(height) > max_pixels
+        || decoder.total_bytes() > max_pixels * MAX_BYTES_PER_PIXEL
+    {
         return Err(MediaError::TooManyPixels { max_pixels });
     }
     let orientation = decoder.orientation().unwrap_or(Orientation::NoTransforms);
@@ -222,6 +226,15 @@ mod tests {
                 max_pixels: MAX_PIXELS
             })
         ));
+    }
+
+    #[tokio::test]
+    async fn rejects_16_bit_photo_above_memory_limit() {
+        let png = encode_png(&DynamicImage::new_rgba16(10, 10));
+
+        let result = normalize_photo(png, 100).await;
+
+        assert!(matches!(result, Err(MediaError::TooManyPixels { .. })));
     }
 
     #[tokio::test]
