@@ -78,10 +78,13 @@ impl PreferenceChanges {
 pub async fn update_preferences(
     State(state): State<AppState>,
     user: CurrentUser,
-    ValidBody(changes): ValidBody<PreferenceChanges>,
+    ValidBody(mut changes): ValidBody<PreferenceChanges>,
 ) -> Result<Json<Account>, ApiError> {
-    if let Some(Some(voice_id)) = &changes.default_voice_id {
-        voices::resolve_voice(&state, &user, Some(voice_id)).await?;
+    if let Some(Some(voice_id)) = &mut changes.default_voice_id {
+        // A UUID has several spellings, and the stored id is compared as text.
+        *voice_id = voices::resolve_voice(&state, &user, Some(voice_id))
+            .await?
+            .id();
     }
     if let Some(instructions) = changes.get_custom_instructions()
         && !instructions.is_empty()
