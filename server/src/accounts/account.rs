@@ -88,6 +88,15 @@ pub async fn find_or_create_account(
     Ok(user_id)
 }
 
+/// Blocks the account's deletion until the transaction ends, so that the erasure job sees the rows
+/// inserted meanwhile. Fails with `unauthorized` if the account is already deleted.
+pub async fn lock_account(connection: &mut PgConnection, user_id: Uuid) -> Result<(), ApiError> {
+    if !queries::lock_account_if_exists(connection, user_id).await? {
+        return Err(build_deleted_account_error());
+    }
+    Ok(())
+}
+
 /// Serializes changes to the user's plan, team and passkeys, and returns their address. The lock
 /// order is account, balance, team.
 pub async fn lock_account_exclusively(

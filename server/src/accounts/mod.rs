@@ -12,12 +12,14 @@ mod queries;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::state::AppState;
-pub use account::{Account, find_or_create_account, load_account, lock_account_exclusively};
+pub use account::{
+    Account, find_or_create_account, load_account, lock_account, lock_account_exclusively,
+};
 pub use deletion::start_workers;
 pub use entitlement::{BillingSettings, ReceiptVerifier};
 pub use export_archive::ExportArchive;
 pub use preferences::{Preferences, ReplyLanguagePreference};
-pub use queries::{clear_default_voice, find_language, lock_account};
+pub use queries::{clear_default_voice, find_language, lock_account_if_exists};
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()

@@ -1,6 +1,5 @@
 //! Generated images, videos and audio clips.
 
-mod account_data;
 mod generation;
 mod handlers;
 mod lifecycle;
@@ -8,13 +7,14 @@ mod model;
 mod prompt;
 mod queries;
 mod request;
+mod user_data;
 mod video;
 mod video_submissions;
 mod worker;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
-pub use account_data::{erase_user_data, export_user_data};
+pub use user_data::{erase_user_data, export_user_data};
 pub use worker::start_workers;
 
 use crate::state::AppState;

@@ -73,9 +73,7 @@ pub async fn upload_document(
     };
 
     let mut transaction = state.pool.begin().await?;
-    if !accounts::lock_account(&mut transaction, user.id).await? {
-        return Err(ApiError::new(ErrorCode::Unauthorized, "account is deleted"));
-    }
+    accounts::lock_account(&mut transaction, user.id).await?;
     check_document_limit(&mut transaction, &user).await?;
     let document =
         queries::insert_document(&mut transaction, &file, &upload.file_name, size_bytes).await?;
@@ -91,7 +89,11 @@ async fn read_upload(request: Request) -> Result<DocumentUpload, ApiError> {
     let file_name = form.require_text("fileName")?.trim().to_owned();
     if !(1..=MAX_FILE_NAME_CHARACTERS).contains(&file_name.chars().count()) {
         let message = format!("fileName must have 1 to {MAX_FILE_NAME_CHARACTERS} characters");
-        return Err(ApiError::validation_failed(message));
+        return Err(ApiError::with_limit(
+            ErrorCode::ValidationFailed,
+            message,
+            MAX_FILE_NAME_CHARACTERS as u64,
+        ));
     }
     if form.file.is_empty() {
         return Err(ApiError::new(ErrorCode::EmptyFile, "file has 0 bytes"));

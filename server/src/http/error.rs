@@ -24,7 +24,6 @@ pub enum ErrorCode {
     Forbidden,
     NotFound,
     MethodNotAllowed,
-    Conflict,
     SeatLimitReached,
     AlreadyInvited,
     AlreadyInTeam,
@@ -59,9 +58,7 @@ impl From<ErrorCode> for StatusCode {
             Forbidden => Self::FORBIDDEN,
             NotFound => Self::NOT_FOUND,
             MethodNotAllowed => Self::METHOD_NOT_ALLOWED,
-            Conflict | SeatLimitReached | AlreadyInvited | AlreadyInTeam | DuplicateReport => {
-                Self::CONFLICT
-            }
+            SeatLimitReached | AlreadyInvited | AlreadyInTeam | DuplicateReport => Self::CONFLICT,
             FileTooLarge => Self::PAYLOAD_TOO_LARGE,
             UnsupportedFormat => Self::UNSUPPORTED_MEDIA_TYPE,
             ValidationFailed | ContentBlocked | NoSpeech | AudioTooShort | AudioTooLong

@@ -25,9 +25,7 @@ pub async fn create_report(
     ValidBody(new_report): ValidBody<NewReport>,
 ) -> Result<(StatusCode, Json<Report>), ApiError> {
     let mut transaction = pool.begin().await?;
-    if !accounts::lock_account(&mut transaction, user.id).await? {
-        return Err(ApiError::new(ErrorCode::Unauthorized, "account is deleted"));
-    }
+    accounts::lock_account(&mut transaction, user.id).await?;
     let target_id = new_report.target_id;
     let content = match new_report.target_type {
         ReportTargetType::Message => {

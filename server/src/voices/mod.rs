@@ -1,6 +1,5 @@
 //! Stock voices, cloned voices, speech synthesis and transcription.
 
-mod account_data;
 mod cloning;
 mod handlers;
 mod model;
@@ -10,15 +9,16 @@ mod selection;
 mod stock;
 mod synthesis;
 mod transcription;
+mod user_data;
 mod workers;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
-pub use account_data::{erase_user_data, export_user_data};
 pub use selection::{SpeakingVoice, find_voice, resolve_voice};
 pub use stock::{StockVoices, VoiceSettings};
 pub use synthesis::{SynthesisError, has_speakable_text, synthesize_speech};
 pub use transcription::transcribe_upload;
+pub use user_data::{erase_user_data, export_user_data};
 pub use workers::start_workers;
 
 use crate::state::AppState;

@@ -80,7 +80,7 @@ pub async fn verify_passkey(
         .map_err(|_| build_invalid_passkey_error())?;
 
     let mut transaction = state.pool.begin().await?;
-    if !accounts::lock_account(&mut transaction, user_id).await? {
+    if !accounts::lock_account_if_exists(&mut transaction, user_id).await? {
         return Err(build_invalid_passkey_error());
     }
     let authentication = queries::take_challenge(&mut transaction, request.challenge_id, None)

@@ -13,9 +13,7 @@ use crate::{
     catalog::CATALOG,
     chat::{replies::History, search::build_search_query},
     documents::{self, Document, DocumentStatus},
-    http::{
-        ApiError, ErrorCode, Page, PageQuery, ValidBody, ValidPath, ValidQuery, validate_not_blank,
-    },
+    http::{ApiError, Page, PageQuery, ValidBody, ValidPath, ValidQuery, validate_not_blank},
     state::AppState,
 };
 
@@ -112,12 +110,7 @@ async fn create_conversation(
 ) -> Result<(StatusCode, Json<ConversationDetail>), ApiError> {
     let id = body.id.unwrap_or_else(Uuid::now_v7);
     let mut transaction = state.pool.begin().await?;
-    if !accounts::lock_account(&mut transaction, user.id).await? {
-        return Err(ApiError::new(
-            ErrorCode::Unauthorized,
-            "account was deleted",
-        ));
-    }
+    accounts::lock_account(&mut transaction, user.id).await?;
     let document = match body.document_id {
         Some(document_id) => {
             Some(get_ready_document(&mut transaction, user.id, document_id).await?)

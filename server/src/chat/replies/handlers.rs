@@ -20,7 +20,7 @@ use crate::{
         messages::{MessageRole, get_reply_with_prompt, queries::find_message},
     },
     credits::IdempotencyKey,
-    http::{ApiError, ErrorCode, ValidBody, ValidPath, validate_not_blank},
+    http::{ApiError, ValidBody, ValidPath, validate_not_blank},
     state::AppState,
 };
 
@@ -28,7 +28,10 @@ use crate::{
 #[serde(rename_all = "camelCase")]
 struct NewMessage {
     /// At most `limits.chatMessageCharacters` of `/catalog`.
-    #[validate(custom(function = validate_not_blank))]
+    #[validate(
+        length(max = "(CATALOG.limits.chat_message_characters as u64)"),
+        custom(function = validate_not_blank)
+    )]
     #[schema(min_length = 1)]
     text: String,
     /// A photo from `POST /attachments`.
@@ -38,7 +41,10 @@ struct NewMessage {
 #[derive(Serialize, Deserialize, Validate, ToSchema)]
 struct MessageEdit {
     /// At most `limits.chatMessageCharacters` of `/catalog`.
-    #[validate(custom(function = validate_not_blank))]
+    #[validate(
+        length(max = "(CATALOG.limits.chat_message_characters as u64)"),
+        custom(function = validate_not_blank)
+    )]
     #[schema(min_length = 1)]
     text: String,
 }
@@ -68,7 +74,6 @@ async fn send_message(
     idempotency_key: IdempotencyKey,
     ValidBody(message): ValidBody<NewMessage>,
 ) -> Result<Response, ApiError> {
-    check_text_length(&message.text)?;
     let attachment_file_name = match message.attachment_id {
         Some(id) => Some(get_attachment_file_name(&state, user.id, id).await?),
         None => None,
@@ -142,7 +147,6 @@ async fn edit_message(
     idempotency_key: IdempotencyKey,
     ValidBody(edit): ValidBody<MessageEdit>,
 ) -> Result<Response, ApiError> {
-    check_text_length(&edit.text)?;
     let paid_request = idempotency_key.identify_request(&edit);
     let message = find_message(
         &mut *state.pool.acquire().await?,
@@ -206,17 +210,4 @@ async fn stop_reply(
     }
     state.active_replies.stop_reply(reply_id);
     Ok(StatusCode::NO_CONTENT)
-}
-
-fn check_text_length(text: &str) -> Result<(), ApiError> {
-    let limit = CATALOG.limits.chat_message_characters;
-    if text.chars().count() > limit {
-        let message = format!("text exceeds {limit} characters");
-        return Err(ApiError::with_limit(
-            ErrorCode::ValidationFailed,
-            message,
-            limit as u64,
-        ));
-    }
-    Ok(())
 }
