@@ -4,10 +4,11 @@ import {
   runOnSuccess,
   undoOnFailure,
 } from './baseApi';
-import { initializeMessages } from './messagesApi';
+import { clearCitations, initializeMessages } from './messagesApi';
 import {
   buildCursorQuery,
   findPageItem,
+  getPageItems,
   removePageItem,
   upsertPageItem,
 } from './pagination';
@@ -17,10 +18,9 @@ const SEARCH_RESULTS_TAG = { type: 'Conversation', id: 'SEARCH_RESULTS' };
 
 const conversationsApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    getConversations: build.infiniteQuery({
-      ...buildCursorQuery(() => ({ url: paths.conversations })),
-      providesTags: ['Conversation'],
-    }),
+    getConversations: build.infiniteQuery(
+      buildCursorQuery(() => ({ url: paths.conversations })),
+    ),
     searchConversations: build.infiniteQuery({
       ...buildCursorQuery(query => ({
         url: paths.conversations,
@@ -110,6 +110,26 @@ export const refreshConversation = id => async dispatch => {
   );
   dispatch(baseApi.util.invalidateTags([SEARCH_RESULTS_TAG]));
   return conversation;
+};
+
+/** Thunk that turns the cached conversations of a deleted document into ordinary chats. */
+export const unbindConversations = documentId => (dispatch, getState) => {
+  const { getConversation, getConversations } = conversationsApi.endpoints;
+  const state = getState();
+  const cachedConversations = [
+    ...getPageItems(getConversations.select()(state).data),
+    ...baseApi.util
+      .selectCachedArgsForQuery(state, 'getConversation')
+      .map(id => getConversation.select(id)(state).data),
+  ];
+  const boundIds = cachedConversations
+    .filter(conversation => conversation?.documentId === documentId)
+    .map(({ id }) => id);
+
+  new Set(boundIds).forEach(id => {
+    dispatch(clearCitations(id));
+    dispatch(refreshConversation(id));
+  });
 };
 
 /** Thunk that applies `recipe` to the list and to every cached search. */

@@ -27,13 +27,24 @@ export const creationsApi = baseApi.injectEndpoints({
         params: { unfinished: true, limit: MAX_PAGE_SIZE },
       }),
     }),
-    getCreation: build.query({ query: paths.creation }),
+    getCreation: build.query({
+      query: paths.creation,
+      // A 404 means that another device deleted it or a moderator hid it.
+      onQueryStarted: (id, { dispatch, getCacheEntry, queryFulfilled }) =>
+        queryFulfilled.catch(({ error }) => {
+          const { data: creation } = getCacheEntry();
+          if (creation && error.code === 'not_found') {
+            dispatch(evictCreation(creation));
+          }
+        }),
+    }),
     createCreations: build.mutation({
       query: ({ idempotencyKey, ...body }) => ({
         url: paths.creations,
         method: 'POST',
         body,
         idempotencyKey,
+        feature: body.kind,
       }),
       onQueryStarted: (request, { dispatch, queryFulfilled }) =>
         runOnSuccess(queryFulfilled, ({ items, creditBalance }) => {

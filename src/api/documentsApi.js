@@ -4,12 +4,15 @@ import {
   runOnSuccess,
   writeQueryData,
 } from './baseApi';
+import { unbindConversations } from './conversationsApi';
 import { buildCursorQuery, removePageItem, upsertPageItem } from './pagination';
 import { paths } from './paths';
 
 /** @typedef {import('./schema').components['schemas']['Document']} Document */
 
 export const PROCESSING_POLL_INTERVAL_MS = 1000;
+
+const DOCUMENT_LIST_TAG = { type: 'Document', id: 'LIST' };
 
 const rewriteDocumentList = recipe =>
   rewriteQueryData('getDocuments', undefined, recipe);
@@ -18,7 +21,7 @@ export const documentsApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getDocuments: build.infiniteQuery({
       ...buildCursorQuery(() => ({ url: paths.documents })),
-      providesTags: ['Document'],
+      providesTags: [DOCUMENT_LIST_TAG],
     }),
 
     getDocument: build.query({
@@ -47,7 +50,7 @@ export const documentsApi = baseApi.injectEndpoints({
             rewriteDocumentList(draft => upsertPageItem(draft, document)),
           );
           if (!isListCached) {
-            dispatch(baseApi.util.invalidateTags(['Document']));
+            dispatch(baseApi.util.invalidateTags([DOCUMENT_LIST_TAG]));
           }
         }),
     }),
@@ -57,15 +60,15 @@ export const documentsApi = baseApi.injectEndpoints({
         url: paths.document(documentId),
         method: 'DELETE',
       }),
-      // The document's conversations become ordinary chats and lose their citations.
       invalidatesTags: (result, error, id) =>
-        error ? [] : [{ type: 'Document', id }, 'Conversation', 'Message'],
+        error ? [] : [{ type: 'Document', id }],
       onQueryStarted: (documentId, { dispatch, queryFulfilled }) =>
-        runOnSuccess(queryFulfilled, () =>
+        runOnSuccess(queryFulfilled, () => {
           dispatch(
             rewriteDocumentList(draft => removePageItem(draft, documentId)),
-          ),
-        ),
+          );
+          dispatch(unbindConversations(documentId));
+        }),
     }),
   }),
 });

@@ -3,6 +3,7 @@ import { baseApi, rewriteQueryData, writeQueryData } from './baseApi';
 import {
   buildCursorQuery,
   EMPTY_PAGES,
+  getPageItems,
   removeMatchingPageItems,
   removePageItem,
   upsertPageItem,
@@ -57,6 +58,13 @@ export const cacheReply = reply =>
 
 export const removeCachedMessage = ({ conversationId, id }) =>
   rewriteMessages(conversationId, draft => removePageItem(draft, id));
+
+export const clearCitations = conversationId =>
+  rewriteMessages(conversationId, draft =>
+    getPageItems(draft).forEach(message => {
+      message.citations = [];
+    }),
+  );
 
 /** A refetch requests every cached page, so a chat that is closed keeps only its newest. */
 export const dropOlderMessages = conversationId =>

@@ -14,6 +14,7 @@ import { createRequestMonitor } from './requestMonitor';
  * @property {object} [body] Sent as JSON.
  * @property {object} [form] Sent as multipart; a value with a `uri` is a file.
  * @property {string} [idempotencyKey]
+ * @property {string} [feature] Named by the upgrade sheet if the plan excludes it.
  * @property {(progress: { sentBytes: number, totalBytes: number }) => void} [onUploadProgress]
  * @property {AbortSignal} [signal]
  */
@@ -65,7 +66,9 @@ const runAuthorizedRequest =
       });
     } catch (error) {
       if (isPaymentRequired(error)) {
-        dispatch(requestUpgrade({ code: error.code }));
+        dispatch(
+          requestUpgrade({ code: error.code, feature: request.feature }),
+        );
       }
       if (token && error.code === 'unauthorized') {
         dispatch(expireSession());

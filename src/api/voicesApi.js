@@ -17,6 +17,7 @@ const voicesApi = baseApi.injectEndpoints({
         method: 'POST',
         form,
         idempotencyKey,
+        feature: 'cloning',
         onUploadProgress,
       }),
       invalidatesTags: ['Voice', 'Account', 'Ledger'],

@@ -1,11 +1,14 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import {
   selectCreation,
   useCreateCreationsMutation,
 } from '../api/creationsApi';
+import { isRefunded, isUnfinished } from '../utils/creations';
+import { useAnnouncement } from './useAnnouncement';
 
 /**
  * Submits `{ kind, prompt, params }` and follows the resulting `creations`,
@@ -13,6 +16,7 @@ import {
  * or with `undefined` after setting `error`.
  */
 export function useCreationRequest() {
+  const { t } = useTranslation('gallery');
   const [createCreations, { isLoading, error, reset }] =
     useCreateCreationsMutation();
   const [creationIds, setCreationIds] = useState([]);
@@ -21,6 +25,9 @@ export function useCreationRequest() {
     state => creationIds.map(id => selectCreation(state, id)).filter(Boolean),
     shallowEqual,
   );
+
+  const isReady = !creations.some(isUnfinished) && !creations.every(isRefunded);
+  useAnnouncement(isReady && t('statuses.done'));
 
   // A request whose response was lost may have been charged, so its retry keeps the key.
   const getIdempotencyKey = request => {

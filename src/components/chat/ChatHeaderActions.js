@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useTranslation } from 'react-i18next';
+import { FEATURE_ICONS } from '../../constants/features';
 import { useContextMenu } from '../../context/ContextMenuContext';
 import { useConversationActions } from '../../hooks/useConversationActions';
 import { ConversationSheets } from '../chatList/ConversationSheets';
@@ -13,6 +14,17 @@ export const ChatHeaderActions = ({ conversation }) => {
   const openContextMenu = useContextMenu();
   const { listActions, sheets } = useConversationActions();
 
+  const openMenu = event => {
+    const voiceItem = conversation.kind === 'voice' && {
+      label: t('continueByVoice'),
+      icon: FEATURE_ICONS.voice,
+      onPress: () =>
+        navigation.navigate('VoiceChat', { conversationId: conversation.id }),
+    };
+    const items = [voiceItem, ...listActions(conversation)].filter(Boolean);
+    openContextMenu({ items, event });
+  };
+
   return (
     <>
       <CreditPill />
@@ -20,9 +32,7 @@ export const ChatHeaderActions = ({ conversation }) => {
         <IconButton
           icon={EllipsisVertical}
           label={t('menu')}
-          onPress={event =>
-            openContextMenu({ items: listActions(conversation), event })
-          }
+          onPress={openMenu}
         />
       )}
       <ConversationSheets {...sheets} onDelete={navigation.goBack} />

@@ -6,6 +6,7 @@ import { FEATURE_ICONS } from '../../constants/features';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useStyles } from '../../hooks/useStyles';
 import { findPassageContext } from '../../utils/passageContext';
+import { isolateLtr } from '../../utils/script';
 import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -25,7 +26,7 @@ export const CitationSheet = ({ citation, document, onClose }) => {
         pageNumber: citation?.pageNumber,
         pageCount: document?.pages,
       })}
-      description={document?.fileName}
+      description={document && isolateLtr(document.fileName)}
       leading={<IconTile icon={FEATURE_ICONS.documents} tint="documents" />}
       hasCloseButton
     >

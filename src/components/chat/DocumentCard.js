@@ -4,6 +4,7 @@ import { useGetCatalogQuery } from '../../api/catalogApi';
 import { FEATURE_ICONS } from '../../constants/features';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStyles } from '../../hooks/useStyles';
+import { isolateLtr } from '../../utils/script';
 import { IconTile } from '../common/IconTile';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
@@ -19,7 +20,7 @@ export const DocumentCard = ({ document }) => {
     <View style={styles.card}>
       <ListGroup>
         <ListRow
-          title={document.fileName}
+          title={isolateLtr(document.fileName)}
           subtitle={joinMetadata([
             t('pageCount', { count: document.pages }),
             catalog &&

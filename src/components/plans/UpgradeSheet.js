@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useGetAccountQuery } from '../../api/accountApi';
 import { FEATURE_ICONS } from '../../constants/features';
 import { useAccountPlan } from '../../hooks/useAccountPlan';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -31,8 +32,12 @@ const ARTWORK_BY_REASON = {
   plan: { icon: Sparkles },
 };
 
-function getUpgradeReason({ code, feature = 'plan' }) {
-  return code === 'insufficient_credits' ? 'credits' : feature;
+/** The texts about one feature compare Free with All-in-One, so they suit no other plan. */
+function getUpgradeReason({ code, feature }, planId) {
+  if (code === 'insufficient_credits') {
+    return 'credits';
+  }
+  return planId === 'free' && feature in ARTWORK_BY_REASON ? feature : 'plan';
 }
 
 /** Opens on every 402 response, and through `useUpgradeSheet`. */
@@ -41,7 +46,8 @@ export const UpgradeSheet = () => {
   const dispatch = useDispatch();
   const request = useSelector(selectUpgradeRequest);
 
-  const reason = getUpgradeReason(request ?? {});
+  const { data: account } = useGetAccountQuery();
+  const reason = getUpgradeReason(request ?? {}, account?.plan);
   const title = t(`upgrade.${reason}.title`);
   const closeSheet = () => dispatch(dismissUpgrade());
 

@@ -80,3 +80,41 @@ test('shows only the reset date on Business', async () => {
   ).toBeOnTheScreen();
   expect(queryButton('See plans')).toBeNull();
 });
+
+test('opens over Video Studio when a Free user arrives from the Gallery', async () => {
+  const { user } = await renderScreen('Gallery');
+  await user.press(await findButton('Videos'));
+
+  await user.press(await findButton('Create a video'));
+
+  expect(
+    await screen.findByText('Make videos with All-in-One'),
+  ).toBeOnTheScreen();
+});
+
+test('names video when the server refuses a video for the plan', async () => {
+  const { user } = await renderScreen('VideoStudio', {
+    params: { prompt: 'A desert caravan' },
+  });
+  await user.press(await findButton('Not now'));
+
+  await user.press(await findButton(/^Generate video/));
+
+  expect(
+    await screen.findByText('Make videos with All-in-One'),
+  ).toBeOnTheScreen();
+});
+
+test('does not mention the Free plan to a subscriber', async () => {
+  const { user, api } = await renderScreen('VideoStudio', {
+    plan: 'allinone',
+    params: { prompt: 'A desert caravan' },
+  });
+  api.failRequests('POST /creations', { status: 402, code: 'plan_required' });
+
+  await user.press(await findButton(/^Generate video/));
+
+  expect(
+    await screen.findByText("This isn't part of your current plan."),
+  ).toBeOnTheScreen();
+});

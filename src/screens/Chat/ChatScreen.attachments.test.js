@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { findButton, sendMessage } from '../../../dev/testing/chatScreen';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import { SPEECH } from '../../../dev/testing/soundLevels';
+import { isolateLtr } from '../../utils/script';
 
 const PHOTO = {
   uri: 'file:///photo.jpg',
@@ -104,6 +105,14 @@ describe('a document', () => {
     ).toHaveDisplayValue(DOCUMENT_QUESTION);
     expect(
       await screen.findByText('3 pages · 2 credits a question'),
+    ).toBeOnTheScreen();
+  });
+
+  test('is named left-to-right, as in Documents', async () => {
+    await renderDocumentChat();
+
+    expect(
+      await screen.findByText(isolateLtr('Rental agreement.pdf')),
     ).toBeOnTheScreen();
   });
 

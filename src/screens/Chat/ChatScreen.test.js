@@ -51,6 +51,30 @@ describe('a new chat', () => {
 
     expect(getComposer()).toHaveDisplayValue(QUESTION);
   });
+
+  test('keeps edited prefilled text as its draft', async () => {
+    const { user, navigate } = await renderScreen('Chat', {
+      params: { initialText: QUESTION },
+    });
+    await user.paste(getComposer(), 'Plan five days in Swat');
+
+    await navigate('Home');
+    await navigate('Chat');
+
+    expect(getComposer()).toHaveDisplayValue('Plan five days in Swat');
+  });
+
+  test('does not overwrite its draft with prefilled text', async () => {
+    const { user, navigate } = await renderScreen('Chat');
+    await user.paste(getComposer(), 'Plan five days in Swat');
+
+    await navigate('Home');
+    await navigate('Chat', { initialText: QUESTION });
+    await navigate('Home');
+    await navigate('Chat');
+
+    expect(getComposer()).toHaveDisplayValue('Plan five days in Swat');
+  });
 });
 
 describe('the composer', () => {

@@ -27,7 +27,7 @@ export const MessageComposer = ({
   const { conversationId, initialText, photo, sendImmediately } = params;
   const { showErrorToast } = useNotices();
   const [stopReply] = useStopReplyMutation();
-  const [text, setText] = useDraft(getDraftKey(params));
+  const [text, setText] = useChatDraft(params);
   const [isAttaching, setIsAttaching] = useState(false);
 
   // A conversation is bound to its document at creation, so a document starts a new one.
@@ -89,9 +89,12 @@ export const MessageComposer = ({
   );
 };
 
-/** Prefilled text has its own key, so that it cannot overwrite the draft of a new chat. */
-function getDraftKey({ conversationId, documentId, initialText }) {
-  return conversationId ?? documentId ?? (initialText ? 'prefilled' : 'new');
+/** Prefilled text becomes the draft of a new chat, unless it would overwrite one. */
+function useChatDraft({ conversationId, documentId, initialText }) {
+  const [newChatText] = useDraft('new');
+  const [hadNewChatText] = useState(newChatText !== '');
+  const newChatKey = initialText && hadNewChatText ? 'prefilled' : 'new';
+  return useDraft(conversationId ?? documentId ?? newChatKey);
 }
 
 function getSubject(photo, hasDocument) {

@@ -18,6 +18,7 @@ import { PermissionDeniedSheet } from '../../components/common/PermissionDeniedS
 import { RecordingRing } from '../../components/voice/RecordingRing';
 import { useAudioPlayback } from '../../hooks/useAudioPlayback';
 import { useStyles } from '../../hooks/useStyles';
+import { isolateLtr } from '../../utils/script';
 
 const STATUS_COLORS = {
   empty: 'textMuted',
@@ -54,7 +55,7 @@ export const SampleRecorder = ({ sample, limits }) => {
         <ListGroup>
           <ListRow
             leading={<IconTile icon={FileMusic} tint="voice" />}
-            title={sample.file.name}
+            title={isolateLtr(sample.file.name)}
             titleLineCount={2}
             subtitle={t('clone.uploadHint', {
               minSeconds,

@@ -19,8 +19,8 @@ const CreationDetailScreen = ({ navigation, route }) => {
     refetch,
   } = useGetCreationQuery(route.params.creationId);
 
-  // `evictCreation` caches null for a creation that was deleted or reported.
-  const isEvicted = creation === null;
+  // `evictCreation` caches null. After a 404 the screen stays, to give the reason.
+  const isEvicted = creation === null && error?.code !== 'not_found';
   useEffect(() => {
     if (isEvicted && isFocused) {
       navigation.goBack();

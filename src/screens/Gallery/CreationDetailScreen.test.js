@@ -91,3 +91,18 @@ test('keeps the report form when sending fails', async () => {
   await screen.findByRole('alert');
   expect(screen.getByRole('radio', { name: 'Violence' })).toBeChecked();
 });
+
+test('replaces a cached image that the server no longer has', async () => {
+  const { user, request, seeded } = await renderScreen('Gallery', {
+    seed: ({ account }) =>
+      account.createCreations({ kind: 'image', prompt: 'Kites' }),
+  });
+  const tile = await screen.findByRole('button', { name: 'Image · Kites' });
+  await request('DELETE', `/creations/${seeded[0].id}`);
+
+  await user.press(tile);
+
+  expect(
+    await screen.findByText('This is no longer available.'),
+  ).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { pullToRefresh } from '../../../dev/testing/pullToRefresh';
 import {
   findButton,
   getButton,
@@ -79,6 +80,18 @@ test('lays the tiles out in two columns at 200% text size', async () => {
   await renderApp();
 
   expect(getButton('Documents').parent).toHaveStyle({ width: '50%' });
+});
+
+test('a pull refreshes the recent creations', async () => {
+  const { account } = await renderApp({
+    seed: app => app.account.createCreations({ kind: 'image', prompt: 'Chai' }),
+  });
+  const card = await findButton('Image · Chai');
+  await account.createCreations({ kind: 'image', prompt: 'Kites' });
+
+  await pullToRefresh(card);
+
+  expect(await findButton('Image · Kites')).toBeOnTheScreen();
 });
 
 describe('team invite', () => {

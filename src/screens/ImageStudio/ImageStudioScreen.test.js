@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderScreen } from '../../../dev/testing/renderApp';
 
@@ -121,4 +122,28 @@ test('says that the studio is unavailable without an image provider', async () =
   });
 
   expect(await screen.findByText('Not available right now')).toBeOnTheScreen();
+});
+
+test('stops waiting for an image that another device deleted', async () => {
+  const { user, api, request } = await renderStudio();
+  api.providers.setBehavior('image', 'paused');
+  await generateImages(user);
+  await screen.findByText(/^You can leave/);
+  const [image] = (await request('GET', '/creations')).items;
+
+  await request('DELETE', `/creations/${image.id}`);
+
+  expect(await findGenerateButton()).toBeOnTheScreen();
+});
+
+test('announces that the images are ready', async () => {
+  const { user } = await renderStudio();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await generateImages(user);
+
+  await screen.findByRole('button', { name: 'Open image' });
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Ready',
+  );
 });

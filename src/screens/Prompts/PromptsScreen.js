@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorState } from '../../components/common/ErrorState';
 import { IconButton } from '../../components/common/IconButton';
 import { NoMatches } from '../../components/common/NoMatches';
+import { PullToRefresh } from '../../components/common/PullToRefresh';
 import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
@@ -90,7 +91,10 @@ const PromptsScreen = ({ navigation, route }) => {
           onRefresh={list.refetch}
         />
       ) : (
-        <ScrollView contentContainerStyle={styles.message}>
+        <ScrollView
+          refreshControl={<PullToRefresh onRefresh={list.refetch} />}
+          contentContainerStyle={styles.message}
+        >
           <ListStatus list={list} query={query} onAdd={openEditor} />
         </ScrollView>
       )}

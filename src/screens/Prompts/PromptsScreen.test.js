@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pullToRefresh } from '../../../dev/testing/pullToRefresh';
 import { renderScreen } from '../../../dev/testing/renderApp';
 
 const OWN_PROMPT = {
@@ -122,5 +123,17 @@ test('restores a prompt, with a notice, when its deletion fails', async () => {
   await user.press(await screen.findByRole('button', { name: 'Delete' }));
 
   await screen.findByRole('alert');
+  expect(await screen.findByText(OWN_PROMPT.title)).toBeOnTheScreen();
+});
+
+test('a pull refreshes an empty list', async () => {
+  const { request } = await renderScreen('Prompts', {
+    params: { source: 'own' },
+  });
+  const emptyTitle = await screen.findByText('No saved prompts yet');
+  await request('POST', '/prompts', OWN_PROMPT);
+
+  await pullToRefresh(emptyTitle);
+
   expect(await screen.findByText(OWN_PROMPT.title)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
@@ -13,10 +13,11 @@ import { useStudio } from '../../components/studio/useStudio';
 import { VideoProgress } from '../../components/studio/VideoProgress';
 import { VideoResult } from '../../components/studio/VideoResult';
 import { useServices } from '../../context/ServicesContext';
+import { useUpgradeSheet } from '../../hooks/useUpgradeSheet';
 
 const IDEA_SCENES = ['desertDunes', 'skylineDusk'];
 
-const VideoStudio = ({ catalog: { costs, limits } }) => {
+const VideoStudio = ({ catalog: { costs, limits }, plan }) => {
   const { t } = useTranslation('studio');
   const { permissions } = useServices();
   const navigation = useNavigation();
@@ -29,6 +30,13 @@ const VideoStudio = ({ catalog: { costs, limits } }) => {
     params: { aspectRatio, durationSeconds },
     onSubmitted: () => permissions.request('notifications'),
   });
+
+  const openUpgradeSheet = useEffectEvent(useUpgradeSheet());
+  useEffect(() => {
+    if (!plan.includesVideo) {
+      openUpgradeSheet('video');
+    }
+  }, [plan.includesVideo]);
 
   const [video] = studio.creations;
   const durationOptions = limits.videoDurationsSeconds.map(seconds => ({
@@ -102,7 +110,7 @@ const VideoStudioScreen = () => {
       title={t('video.title')}
       feature="video"
       capabilities={['video']}
-      renderScreen={({ catalog }) => <VideoStudio catalog={catalog} />}
+      renderScreen={props => <VideoStudio {...props} />}
     />
   );
 };

@@ -11,6 +11,13 @@ async function renderFinishedTurn() {
   return app;
 }
 
+async function reportReply(user) {
+  await user.press(await findButton('Report'));
+  await user.press((await screen.findAllByRole('radio'))[0]);
+  await user.press(await findButton('Send report'));
+  await screen.findByText(/^Reported/);
+}
+
 test('shows the question and the reply', async () => {
   await renderFinishedTurn();
 
@@ -48,9 +55,7 @@ test('a replay that finishes downloading during a recording stays silent', async
 test('a reported reply leaves the transcript', async () => {
   const { user } = await renderFinishedTurn();
 
-  await user.press(await findButton('Report'));
-  await user.press((await screen.findAllByRole('radio'))[0]);
-  await user.press(await findButton('Send report'));
+  await reportReply(user);
 
   await screen.findByText(SPOKEN_TURN.question);
   await waitFor(() => expect(screen.queryByText(SPOKEN_TURN.reply)).toBeNull());
@@ -62,4 +67,36 @@ test('the conversation appears in the Chat list', async () => {
   await navigate('Chats');
 
   expect(await screen.findByText(SPOKEN_TURN.title)).toBeOnTheScreen();
+});
+
+test("a reported reply leaves the Chat list's preview", async () => {
+  const { user, navigate, request } = await renderFinishedTurn();
+  const [{ id, preview }] = (await request('GET', '/conversations')).items;
+  await navigate('Chats');
+  await screen.findByText(preview);
+  await navigate('VoiceChat', { conversationId: id });
+  await user.press(await findButton('Transcript'));
+
+  await reportReply(user);
+
+  await navigate('Chats');
+  await screen.findByText(SPOKEN_TURN.title);
+  await waitFor(() => expect(screen.queryByText(preview)).toBeNull());
+});
+
+test('a conversation from the Chat list can be continued by voice', async () => {
+  const { user, navigate, getCurrentRoute } = await renderFinishedTurn();
+  await navigate('Chats');
+  await user.press(await screen.findByText(SPOKEN_TURN.title));
+  const { conversationId } = getCurrentRoute().params;
+
+  await user.press(await findButton('Chat options'));
+  await user.press(
+    await screen.findByRole('menuitem', { name: 'Continue by voice' }),
+  );
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'VoiceChat',
+    params: { conversationId },
+  });
 });
