@@ -1,4 +1,5 @@
 import { CONVERSATIONS, expect, test } from './support/chat';
+import { openTab } from './support/locators';
 
 const { budget, hunza } = CONVERSATIONS;
 
@@ -7,6 +8,7 @@ test('acceptance check 1: a new account starts empty with 50 credits', async ({
   user,
   openApp,
   chat,
+  t,
 }) => {
   await openApp(user);
   await expect(chat.getBalance(50)).toBeVisible();
@@ -14,10 +16,10 @@ test('acceptance check 1: a new account starts empty with 50 credits', async ({
   await chat.openList();
   await expect(page.getByText('Start your first chat')).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Gallery' }).click();
+  await openTab(page, t, 'Gallery');
   await expect(page.getByText('Nothing created yet')).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Prompts' }).click();
+  await openTab(page, t, 'Prompts');
   await page.getByRole('radio', { name: 'My prompts' }).click();
   await expect(page.getByText('No saved prompts yet')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { CONVERSATIONS, expect, test } from './support/chat';
+import { openTab } from './support/locators';
 
 const { hunza } = CONVERSATIONS;
 
@@ -35,15 +36,15 @@ test('a cold start without a network keeps the loaded prompts', async ({
   user,
   openApp,
   device,
+  t,
 }) => {
-  const promptsTab = page.getByRole('tab', { name: 'Prompts' });
   await openApp(user);
-  await promptsTab.click();
+  await openTab(page, t, 'Prompts');
   await expect.poll(() => readStorage(page)).toContain('Leave request');
   await device.updateControls({ isOffline: true });
 
   await page.reload();
-  await promptsTab.click();
+  await openTab(page, t, 'Prompts');
 
   await expect(page.getByText('Leave request', { exact: true })).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/locators';
 import { addVirtualAuthenticator } from './support/passkeys';
 import { openSettingsRow } from './support/settings';
 
@@ -56,6 +57,6 @@ test('a passkey added in Settings signs in without an address', async ({
 
   await page.getByRole('button', { name: 'Sign in with a passkey' }).click();
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, t, 'Settings');
   await expect(page.getByText(user.email)).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { openSettingsRow } from './support/settings';
 import { expireSubscription } from './support/subscriptions';
 
@@ -10,7 +11,7 @@ async function sendInvite(page, email) {
   await page
     .getByRole('textbox', { name: 'Email address to invite' })
     .fill(email);
-  await page.getByRole('button', { name: 'Invite', exact: true }).click();
+  await getButton(page, 'Invite').click();
 }
 
 test('acceptance check 11: a sixth member is refused with "Seat limit reached"', async ({

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { CONVERSATIONS } from '../providers/content/conversations';
+import { findButton } from './queries';
 import { renderScreen } from './renderApp';
 
 export const QUESTION = CONVERSATIONS.hunza.en.question;
 export const REPLY_START = /^Base yourself in Karimabad/;
 export const REPLY = CONVERSATIONS.hunza.en.reply.replaceAll('**', '');
-
-export const findButton = name => screen.findByRole('button', { name });
 
 /** Opens a chat that already holds QUESTION and REPLY. */
 export async function renderAnsweredChat() {

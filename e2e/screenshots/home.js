@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { getButton, openTab } from '../support/locators';
 import { pauseRequests } from '../support/requests';
 
 test('home', async ({
@@ -14,9 +15,7 @@ test('home', async ({
   await expect(page.getByText(t('plans:badges.free'))).toBeVisible();
   await captureScreen('home');
 
-  await page
-    .getByRole('button', { name: t('home:tiles.video'), exact: true })
-    .click();
+  await getButton(page, t('home:tiles.video')).click();
   await expect(page.getByText(t('plans:upgrade.video.title'))).toBeInViewport();
   await captureScreen('upgrade-video');
 
@@ -49,7 +48,7 @@ test('home and settings without an account', async ({
   await expect(page.getByText(t('account:balance.loadError'))).toBeVisible();
   await captureScreen('home-error');
 
-  await page.getByRole('tab', { name: t('tabs.Settings') }).click();
+  await openTab(page, t, 'Settings');
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen('settings-loading');
 

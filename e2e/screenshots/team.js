@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { pauseRequests } from '../support/requests';
 import { openSettingsRow } from '../support/settings';
 import { fillStudioPrompt, generateImages } from '../support/studio';
@@ -44,9 +45,7 @@ test('team owner', async ({
   await captureScreen('team-offline');
 
   await device.updateControls({ isOffline: false });
-  await page
-    .getByRole('button', { name: t('team:invite.submit'), exact: true })
-    .click();
+  await getButton(page, t('team:invite.submit')).click();
   await expect(page.getByText(t('errors:seat_limit_reached'))).toBeVisible();
   await captureScreen('team-seat-limit');
 

@@ -1,5 +1,6 @@
 import { CONVERSATIONS } from '../../dev/providers/content/conversations';
 import { expect, test as baseTest } from './fixtures';
+import { getButton, openTab } from './locators';
 
 export { CONVERSATIONS, expect };
 
@@ -8,14 +9,12 @@ const SWIPE_DISTANCE = 120;
 /** Adds `chat`, the locators and steps of the Chat and Chat list screens. */
 export const test = baseTest.extend({
   chat: ({ page, t, language }, provide) => {
-    const getButton = key =>
-      page.getByRole('button', { name: t(key), exact: true });
+    const getButtonByKey = key => getButton(page, t(key));
     const getRow = title => page.getByRole('button', { name: title });
-    const openList = () =>
-      page.getByRole('tab', { name: t('common:tabs.Chats') }).click();
+    const openList = () => openTab(page, t, 'Chats');
 
     return provide({
-      getButton,
+      getButton: getButtonByKey,
       getRow,
       openList,
       input: page.getByRole('textbox'),
@@ -30,12 +29,12 @@ export const test = baseTest.extend({
 
       async openNewChat() {
         await openList();
-        await getButton('chat:newChat').click();
+        await getButtonByKey('chat:newChat').click();
       },
 
       async sendMessage(text) {
         await page.getByRole('textbox').fill(text);
-        await getButton('chat:composer.send').click();
+        await getButtonByKey('chat:composer.send').click();
       },
 
       async openMenu(locator) {

@@ -1,7 +1,7 @@
+import { getButton } from './locators';
+
 export const openFeature = (page, t, feature) =>
-  page
-    .getByRole('button', { name: t(`home:tiles.${feature}`), exact: true })
-    .click();
+  getButton(page, t(`home:tiles.${feature}`)).click();
 
 /** Presses the button `buttonName` and answers the file picker that it opens. */
 export async function pickFile(page, buttonName, { fileName, content }) {

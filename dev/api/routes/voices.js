@@ -51,7 +51,7 @@ function addClonedVoice(user, { name, consent }) {
     throw new ApiError(402, 'plan_required');
   }
   if (consent !== 'true') {
-    throw new ApiError(422, 'consent_required');
+    throw new ApiError(422, 'validation_failed');
   }
   if (user.voices.length >= clonedVoiceLimit) {
     throw new ApiError(422, 'voice_limit_reached', clonedVoiceLimit);

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useGetCatalogQuery } from '../../api/catalogApi';
 import { FEATURE_ICONS } from '../../constants/features';
-import { useNotices } from '../../context/NoticeContext';
-import { useServices } from '../../context/ServicesContext';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { BottomSheet } from '../common/BottomSheet';
 import { IconTile } from '../common/IconTile';
 import { ListGroup } from '../common/ListGroup';
@@ -16,20 +15,8 @@ export const AttachmentSheet = ({
   onPickDocument,
 }) => {
   const { t } = useTranslation('chat');
-  const { pickers } = useServices();
-  const { showErrorToast } = useNotices();
+  const pickPhoto = usePhotoPicker(onPhotoPicked);
   const { data: catalog } = useGetCatalogQuery();
-
-  const pickPhoto = async () => {
-    try {
-      const photo = await pickers.pickPhoto();
-      if (photo) {
-        onPhotoPicked(photo);
-      }
-    } catch (error) {
-      showErrorToast(error);
-    }
-  };
 
   const photoSources = [
     { feature: 'camera', title: t('attachment.takePhoto'), open: onOpenCamera },

@@ -22,7 +22,7 @@ export const DocumentCard = ({ document }) => {
         <ListRow
           title={isolateLtr(document.fileName)}
           subtitle={joinMetadata([
-            t('pageCount', { count: document.pages }),
+            t('documents:pageCount', { count: document.pages }),
             catalog &&
               t('questionCost', { count: catalog.costs.attachmentMessage }),
           ])}

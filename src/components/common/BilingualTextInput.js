@@ -25,7 +25,6 @@ import {
 export const BilingualTextInput = ({
   value,
   placeholder = '',
-  variant = 'body',
   isLtr = false,
   multiline = false,
   maxLines,
@@ -42,7 +41,7 @@ export const BilingualTextInput = ({
   const script = isLtr ? 'latin' : detectScript(visibleText, locale.script);
   const direction = getScriptDirection(script);
   const fontScript = containsUrdu(visibleText) ? 'urdu' : script;
-  const { fontSize, lineHeight } = TEXT_VARIANTS[variant][fontScript];
+  const { fontSize, lineHeight } = TEXT_VARIANTS.body[fontScript];
   const overhang = Math.ceil(fontSize * NASTALIQ_HORIZONTAL_OVERHANG_EM);
   const isRightAligned = isLtr ? locale.isRtl : direction === 'rtl';
 

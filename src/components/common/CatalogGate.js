@@ -1,38 +1,32 @@
 import { useTranslation } from 'react-i18next';
 
-import { useGetAccountQuery } from '../../api/accountApi';
-import { useGetCatalogQuery } from '../../api/catalogApi';
+import { useAccountPlan } from '../../hooks/useAccountPlan';
 import { LoadingState } from './LoadingState';
 import { Screen } from './Screen';
 import { UnavailableState } from './UnavailableState';
 
 /**
- * Calls `renderScreen({ catalog, plan })` once both have loaded and the server
- * offers every one of the `capabilities` that `feature` needs. Until then it
- * shows the reason under `title`.
+ * Calls `renderScreen({ account, catalog, plan })` once they have loaded and the
+ * server offers every one of the `capabilities` that `feature` needs. Until then
+ * it shows the reason under `title`.
  */
 export const CatalogGate = ({
   title,
+  errorTitle,
   feature,
   capabilities = [],
   renderScreen,
 }) => {
   const { t } = useTranslation('common');
-  const accountQuery = useGetAccountQuery();
-  const catalogQuery = useGetCatalogQuery();
-  const account = accountQuery.data;
-  const catalog = catalogQuery.data;
+  const { account, catalog, plan, error, refetch } = useAccountPlan();
 
-  if (!account || !catalog) {
-    const failedQueries = [accountQuery, catalogQuery].filter(
-      query => query.isError,
-    );
+  if (!plan) {
     return (
       <Screen title={title}>
         <LoadingState
-          errorTitle={t('screenLoadFailed')}
-          error={failedQueries[0]?.error}
-          onRetry={() => failedQueries.forEach(query => query.refetch())}
+          errorTitle={errorTitle ?? t('screenLoadFailed')}
+          error={error}
+          onRetry={refetch}
         />
       </Screen>
     );
@@ -44,6 +38,5 @@ export const CatalogGate = ({
       </Screen>
     );
   }
-  const plan = catalog.plans.find(({ id }) => id === account.plan);
-  return renderScreen({ catalog, plan });
+  return renderScreen({ account, catalog, plan });
 };

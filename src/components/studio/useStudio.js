@@ -1,23 +1,18 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
 
 import { useCreationRequest } from '../../hooks/useCreationRequest';
-import { selectDraftText, setDraft } from '../../store/draftsSlice';
+import { useDraft } from '../../hooks/useDraft';
 import { getStudioPhase } from './studioPhase';
 
 /** The state of Image Studio or Video Studio. The prompt is a draft, kept until it is submitted. */
 export function useStudio({ kind, params, onSubmitted }) {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const routePrompt = useRoute().params?.prompt;
-  const draftKey = `studio:${kind}`;
-  const prompt = useSelector(state => selectDraftText(state, draftKey));
+  const [prompt, setPrompt] = useDraft(`studio:${kind}`);
   const { submitRequest, resetRequest, creations, isSubmitting, error } =
     useCreationRequest();
-
-  const setPrompt = text => dispatch(setDraft({ key: draftKey, text }));
 
   const editPrompt = text => {
     setPrompt(text);

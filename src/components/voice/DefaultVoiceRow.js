@@ -24,7 +24,6 @@ export const DefaultVoiceRow = () => {
         icon={AudioLines}
         title={t('voices.default')}
         value={selection.selectedVoice?.name}
-        hasChevron
         onPress={() => setIsPickerVisible(true)}
       />
       <VoicePickerSheet

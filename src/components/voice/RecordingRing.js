@@ -3,6 +3,7 @@ import { CircularProgress } from 'react-native-circular-progress';
 
 import { useTheme } from '../../context/ThemeContext';
 import { useStyles } from '../../hooks/useStyles';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { formatDuration } from '../../utils/formatDuration';
 import { BilingualText } from '../common/BilingualText';
 
@@ -10,9 +11,6 @@ const RING_SIZE = 152;
 const STROKE_WIDTH = 8;
 const NOTCH_RADIUS = (RING_SIZE - STROKE_WIDTH) / 2;
 const NOTCH_LABEL_RADIUS = RING_SIZE / 2 + 22;
-
-// The ring has a fixed size, which limits the growth of its text.
-const MAX_FONT_SCALE = 1.3;
 
 /** Fills clockwise over `maxSeconds`, with a notch at `minSeconds`. */
 export const RecordingRing = ({
@@ -57,7 +55,7 @@ export const RecordingRing = ({
           variant="caption"
           color="textMuted"
           isTabular
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {formatDuration(minSeconds)}
         </BilingualText>
@@ -66,7 +64,7 @@ export const RecordingRing = ({
         role="timer"
         variant="display"
         isTabular
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {formatDuration(elapsedSeconds)}
       </BilingualText>
@@ -75,7 +73,7 @@ export const RecordingRing = ({
         <BilingualText
           variant="caption"
           color={statusColor}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {statusLabel}
         </BilingualText>

@@ -6,34 +6,21 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
 import { PermissionDeniedState } from '../../components/common/PermissionDeniedState';
 import { Screen } from '../../components/common/Screen';
-import { useNotices } from '../../context/NoticeContext';
-import { useServices } from '../../context/ServicesContext';
 import { ThemeProvider } from '../../context/ThemeContext';
 import { usePermission } from '../../hooks/usePermission';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { Viewfinder } from './Viewfinder';
 
 /** Gets a photo from the camera or, whether or not the camera works, from the library. */
 export const CaptureStep = ({ onPhoto }) => {
   const { t } = useTranslation('camera');
-  const { pickers } = useServices();
-  const { showErrorToast } = useNotices();
+  const pickPhoto = usePhotoPicker(onPhoto);
   const { status, requestPermission } = usePermission('camera');
   const [hasCameraError, setHasCameraError] = useState(false);
 
   useEffect(() => {
     requestPermission();
   }, [requestPermission]);
-
-  const pickPhoto = async () => {
-    try {
-      const photo = await pickers.pickPhoto();
-      if (photo) {
-        onPhoto(photo);
-      }
-    } catch (error) {
-      showErrorToast(error);
-    }
-  };
 
   const libraryAction = {
     label: t('common:chooseFromLibrary'),

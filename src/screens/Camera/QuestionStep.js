@@ -41,7 +41,7 @@ export const QuestionStep = ({
           placeholder={t('questionPlaceholder')}
           hint={
             catalog &&
-            t('questionCost', { count: catalog.costs.attachmentMessage })
+            t('chat:questionCost', { count: catalog.costs.attachmentMessage })
           }
           onChangeText={onChangeQuestion}
           onSend={onSend}

@@ -2,12 +2,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { CONVERSATIONS } from '../../../dev/providers/content/conversations';
 import {
   chooseMenuItem,
-  findButton,
   QUESTION,
   renderAnsweredChat,
   REPLY,
   sendMessage,
 } from '../../../dev/testing/chatScreen';
+import { findButton } from '../../../dev/testing/queries';
 
 const NEW_QUESTION = CONVERSATIONS.budget.en.question;
 const NEW_REPLY_END = /what is left at the end of the month/;

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { findButton, sendMessage } from '../../../dev/testing/chatScreen';
+import { sendMessage } from '../../../dev/testing/chatScreen';
+import { findButton } from '../../../dev/testing/queries';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import { SPEECH } from '../../../dev/testing/soundLevels';
 import { isolateLtr } from '../../utils/script';

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
   chooseMenuItem,
-  findButton,
   QUESTION,
   renderAnsweredChat,
   renderStreamingChat,
@@ -9,6 +8,7 @@ import {
   REPLY_START,
   sendMessage,
 } from '../../../dev/testing/chatScreen';
+import { findButton } from '../../../dev/testing/queries';
 import { renderScreen } from '../../../dev/testing/renderApp';
 
 const SEND_ROUTE = 'POST /conversations/:id/messages';

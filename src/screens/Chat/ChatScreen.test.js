@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
-  findButton,
   QUESTION,
   renderAnsweredChat,
   renderStreamingChat,
@@ -9,6 +8,7 @@ import {
   REPLY_START,
   sendMessage,
 } from '../../../dev/testing/chatScreen';
+import { findButton } from '../../../dev/testing/queries';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import * as followLatest from '../../components/chat/useFollowLatest';
 

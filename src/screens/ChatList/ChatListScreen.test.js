@@ -1,10 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CONVERSATIONS } from '../../../dev/providers/content/conversations';
-import {
-  chooseMenuItem,
-  findButton,
-  sendMessage,
-} from '../../../dev/testing/chatScreen';
+import { chooseMenuItem, sendMessage } from '../../../dev/testing/chatScreen';
+import { findButton } from '../../../dev/testing/queries';
 import { renderScreen } from '../../../dev/testing/renderApp';
 
 const OLDER_CHAT = CONVERSATIONS.hunza.en;

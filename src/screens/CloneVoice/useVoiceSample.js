@@ -85,7 +85,6 @@ export function useVoiceSample(limits) {
     elapsedSeconds,
     error,
     isRecording,
-    hasReachedMinimum,
     // Only the server can measure an uploaded file.
     isUsable: source === 'upload' || (file !== null && hasReachedMinimum),
     isPermissionDenied,

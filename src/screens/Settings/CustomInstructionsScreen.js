@@ -5,16 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateAccountMutation } from '../../api/accountApi';
 import { BilingualText } from '../../components/common/BilingualText';
 import { Button } from '../../components/common/Button';
+import { CatalogGate } from '../../components/common/CatalogGate';
 import { DiscardSheet } from '../../components/common/DiscardSheet';
 import { Icon } from '../../components/common/Icon';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
-import { LoadingState } from '../../components/common/LoadingState';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
 import { TextField } from '../../components/common/TextField';
 import { useNotices } from '../../context/NoticeContext';
-import { useAccountPlan } from '../../hooks/useAccountPlan';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -22,25 +21,18 @@ import { countCharacters } from '../../utils/characters';
 
 const CustomInstructionsScreen = ({ navigation }) => {
   const { t } = useTranslation('settings');
-  const { account, catalog, plan, error, refetch } = useAccountPlan();
 
-  if (!plan) {
-    return (
-      <Screen title={t('instructions.title')}>
-        <LoadingState
-          rowCount={2}
-          errorTitle={t('loadError')}
-          error={error}
-          onRetry={refetch}
-        />
-      </Screen>
-    );
-  }
   return (
-    <InstructionsEditor
-      savedText={account.customInstructions}
-      characterLimit={catalog.limits.customInstructionsCharacters}
-      onSaved={navigation.goBack}
+    <CatalogGate
+      title={t('instructions.title')}
+      errorTitle={t('loadError')}
+      renderScreen={({ account, catalog }) => (
+        <InstructionsEditor
+          savedText={account.customInstructions}
+          characterLimit={catalog.limits.customInstructionsCharacters}
+          onSaved={navigation.goBack}
+        />
+      )}
     />
   );
 };
