@@ -3,7 +3,7 @@
 //! Each commits the creation, its job and its credits together. Existing rows are locked in that
 //! order: job, creation, balance.
 
-use std::{iter, time::Duration};
+use std::iter;
 
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
@@ -82,7 +82,7 @@ pub async fn complete_creation(
         let file_names: Vec<_> = iter::once(output.file_name)
             .chain(output.thumbnail_file_name)
             .collect();
-        media_files::expire_files(&mut transaction, &file_names, Duration::ZERO).await?;
+        media_files::expire_files(&mut transaction, &file_names).await?;
     }
     transaction.commit().await
 }

@@ -56,12 +56,7 @@ pub async fn clone_voice(
     let result = create_profile(state, user, paid_request, name, &sample).await;
     // Unless the new profile references them, the recordings of the user's voice are not kept.
     let file_names = [sample.clip_file_name, sample.preview_file_name];
-    media_files::expire_files(
-        &mut *state.pool.acquire().await?,
-        &file_names,
-        Duration::ZERO,
-    )
-    .await?;
+    media_files::expire_files(&mut *state.pool.acquire().await?, &file_names).await?;
     wait_for_profile(state, result?).await
 }
 

@@ -8,7 +8,6 @@ use tokio::time::{sleep, timeout};
 
 use super::{
     ReplyJob, ReplyKey, ReplyOutcome, active::ReplyPublisher, generation::generate_reply, queries,
-    speech::SEGMENT_RETENTION,
 };
 use crate::{
     chat::{
@@ -95,18 +94,8 @@ async fn finish_reply(
 
     let is_readable = is_stored && outcome.has_text();
     let segment_file_names = streamed_content.audio_segment_file_names;
-    if !segment_file_names.is_empty() {
-        let delay = if is_readable {
-            SEGMENT_RETENTION
-        } else {
-            Duration::ZERO
-        };
-        media_files::expire_files(
-            &mut *state.pool.acquire().await?,
-            &segment_file_names,
-            delay,
-        )
-        .await?;
+    if !is_readable && !segment_file_names.is_empty() {
+        media_files::expire_files(&mut *state.pool.acquire().await?, &segment_file_names).await?;
     }
     // Lets the subscribers send `end` without waiting for the title.
     drop(publisher);
