@@ -1,12 +1,12 @@
-import { nanoid } from '@reduxjs/toolkit';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import {
   selectCreation,
   useCreateCreationsMutation,
 } from '../api/creationsApi';
+import { acquireIdempotencyKey } from '../store/trackedCreationsSlice';
 import { isRefunded, isUnfinished } from '../utils/creations';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -17,10 +17,10 @@ import { useAnnouncement } from './useAnnouncement';
  */
 export function useCreationRequest() {
   const { t } = useTranslation('gallery');
+  const dispatch = useDispatch();
   const [createCreations, { isLoading, error, reset }] =
     useCreateCreationsMutation();
   const [creationIds, setCreationIds] = useState([]);
-  const unconfirmedRequestRef = useRef(null);
   const creations = useSelector(
     state => creationIds.map(id => selectCreation(state, id)).filter(Boolean),
     shallowEqual,
@@ -29,20 +29,10 @@ export function useCreationRequest() {
   const isReady = !creations.some(isUnfinished) && !creations.every(isRefunded);
   useAnnouncement(isReady && t('statuses.done'));
 
-  // A request whose response was lost may have been charged, so its retry keeps the key.
-  const getIdempotencyKey = request => {
-    const body = JSON.stringify(request);
-    if (unconfirmedRequestRef.current?.body !== body) {
-      unconfirmedRequestRef.current = { body, key: nanoid() };
-    }
-    return unconfirmedRequestRef.current.key;
-  };
-
   const submitRequest = async request => {
-    const idempotencyKey = getIdempotencyKey(request);
+    const idempotencyKey = dispatch(acquireIdempotencyKey(request));
     const { data } = await createCreations({ ...request, idempotencyKey });
     if (data) {
-      unconfirmedRequestRef.current = null;
       setCreationIds(data.items.map(creation => creation.id));
     }
     return data?.items;

@@ -22,3 +22,17 @@ export const draftsSlice = createSlice({
 
 export const { setDraft } = draftsSlice.actions;
 export const { selectDraftText } = draftsSlice.selectors;
+
+/** Thunk that appends the draft `sourceKey` to `targetKey`, unless it still equals `originalText`. */
+export const mergeEditedDraft =
+  ({ sourceKey, targetKey, originalText }) =>
+  (dispatch, getState) => {
+    const sourceText = selectDraftText(getState(), sourceKey);
+    const targetText = selectDraftText(getState(), targetKey);
+    dispatch(setDraft({ key: sourceKey, text: '' }));
+    if (sourceText && sourceText !== originalText) {
+      dispatch(
+        setDraft({ key: targetKey, text: `${targetText}\n\n${sourceText}` }),
+      );
+    }
+  };

@@ -78,7 +78,13 @@ export function buildPersistedReducers(storage) {
     }),
     trackedCreations: persistSlice(trackedCreationsSlice, {
       version: 1,
-      schema: v.object({ ids: v.array(v.string()) }),
+      schema: v.object({
+        ids: v.array(v.string()),
+        unconfirmedRequests: v.record(
+          v.string(),
+          v.object({ body: v.string(), key: v.string() }),
+        ),
+      }),
     }),
     api: persistSlice(baseApi, {
       version: 1,

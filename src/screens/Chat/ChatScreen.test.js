@@ -64,6 +64,19 @@ describe('a new chat', () => {
     expect(getComposer()).toHaveDisplayValue('Plan five days in Swat');
   });
 
+  test('keeps both its draft and edited prefilled text', async () => {
+    const { user, navigate } = await renderScreen('Chat');
+    await user.paste(getComposer(), 'Swat');
+    await navigate('Home');
+    await navigate('Chat', { initialText: QUESTION });
+    await user.paste(getComposer(), 'Hunza');
+
+    await navigate('Home');
+    await navigate('Chat');
+
+    expect(getComposer()).toHaveDisplayValue(/Swat\s+Hunza/);
+  });
+
   test('does not overwrite its draft with prefilled text', async () => {
     const { user, navigate } = await renderScreen('Chat');
     await user.paste(getComposer(), 'Plan five days in Swat');

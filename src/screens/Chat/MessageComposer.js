@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { useStopReplyMutation } from '../../api/messagesApi';
 import { AttachedDocument } from '../../components/chat/AttachedDocument';
 import { AttachedPhoto } from '../../components/chat/AttachedPhoto';
@@ -8,6 +9,7 @@ import { AttachmentSheet } from '../../components/chat/AttachmentSheet';
 import { Composer } from '../../components/chat/Composer';
 import { useNotices } from '../../context/NoticeContext';
 import { useDraft } from '../../hooks/useDraft';
+import { mergeEditedDraft } from '../../store/draftsSlice';
 import { useDocumentAttachment } from './useDocumentAttachment';
 
 /**
@@ -89,11 +91,30 @@ export const MessageComposer = ({
   );
 };
 
-/** Prefilled text becomes the draft of a new chat, unless it would overwrite one. */
+/**
+ * Prefilled text becomes the draft of a new chat. If it would overwrite one, it
+ * is kept apart, and joins that draft only when the user edits it and leaves.
+ */
 function useChatDraft({ conversationId, documentId, initialText }) {
+  const dispatch = useDispatch();
   const [newChatText] = useDraft('new');
   const [hadNewChatText] = useState(newChatText !== '');
   const newChatKey = initialText && hadNewChatText ? 'prefilled' : 'new';
+
+  useEffect(() => {
+    if (newChatKey === 'new') {
+      return undefined;
+    }
+    return () =>
+      dispatch(
+        mergeEditedDraft({
+          sourceKey: newChatKey,
+          targetKey: 'new',
+          originalText: initialText,
+        }),
+      );
+  }, [dispatch, newChatKey, initialText]);
+
   return useDraft(conversationId ?? documentId ?? newChatKey);
 }
 

@@ -10,6 +10,11 @@ const renderStudio = options =>
 const findGenerateButton = () =>
   screen.findByRole('button', { name: /^Generate \d/ });
 
+const listIdempotencyKeys = api =>
+  api.requests
+    .filter(({ method, path }) => method === 'POST' && path === '/creations')
+    .map(({ headers }) => headers['idempotency-key']);
+
 async function generateImages(user, imageCount = 1) {
   await user.press(
     await screen.findByRole('radio', { name: String(imageCount) }),
@@ -84,10 +89,23 @@ test('repeats an unconfirmed request with the same idempotency key', async () =>
   await user.press(await findGenerateButton());
 
   await screen.findByRole('button', { name: 'Open image' });
-  const [firstKey, secondKey] = api.requests
-    .filter(({ method, path }) => method === 'POST' && path === '/creations')
-    .map(({ headers }) => headers['idempotency-key']);
+  const [firstKey, secondKey] = listIdempotencyKeys(api);
   expect(firstKey).toBeDefined();
+  expect(secondKey).toBe(firstKey);
+});
+
+test('keeps the idempotency key of an unconfirmed request across a restart', async () => {
+  const { user, api, restartApp, navigate } = await renderStudio();
+  api.dropRequests('POST /creations', { count: 1 });
+  await generateImages(user);
+  await screen.findByRole('alert');
+
+  await restartApp();
+  await navigate('ImageStudio');
+  await generateImages(user);
+
+  await screen.findByRole('button', { name: 'Open image' });
+  const [firstKey, secondKey] = listIdempotencyKeys(api);
   expect(secondKey).toBe(firstKey);
 });
 

@@ -2,11 +2,12 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { useRequestCodeMutation } from '../../api/authApi';
 import { Button } from '../../components/common/Button';
 import { FocusedStatusBar } from '../../components/common/FocusedStatusBar';
+import { InlineAlert } from '../../components/common/InlineAlert';
 import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { TextField } from '../../components/common/TextField';
@@ -23,6 +24,7 @@ import { useEmailForm } from '../../hooks/useEmailForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStyles } from '../../hooks/useStyles';
 import { setLanguage } from '../../store/preferencesSlice';
+import { selectHasSessionExpired } from '../../store/sessionSlice';
 
 /** Keeps the field's error and the submit button above the keyboard. */
 const CARET_CLEARANCE = 136;
@@ -34,6 +36,7 @@ const WelcomeScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const { language } = useLanguage();
   const isOnline = useIsOnline();
+  const hasSessionExpired = useSelector(selectHasSessionExpired);
   const arePasskeysAvailable = useArePasskeysAvailable();
   const [requestCode] = useRequestCodeMutation();
 
@@ -65,6 +68,9 @@ const WelcomeScreen = ({ navigation }) => {
             }
             isLtr
           />
+          {hasSessionExpired && (
+            <InlineAlert tint="warning" title={t('errors:unauthorized')} />
+          )}
           <TextField
             {...fieldProps}
             label={t('email')}

@@ -170,3 +170,11 @@ describe('legal notice', () => {
     expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/privacy');
   });
 });
+
+test('explains that the session has ended after the server rejects the token', async () => {
+  await renderApp({ services: { token: 'revoked-token' } });
+
+  expect(
+    await screen.findByText('Your session has ended. Sign in again.'),
+  ).toBeOnTheScreen();
+});
