@@ -33,24 +33,19 @@ enum Admission {
 
 /// Starts the reply, or resumes it when the request is a repetition, and returns its stream.
 pub async fn start_reply(state: AppState, request: ReplyRequest) -> Result<Response, ApiError> {
-    let user_id = request.user.id;
-    let publisher = match reserve_capacity(&state, &request) {
-        Ok(publisher) => publisher,
-        Err(refusal) => {
-            let stream =
-                resume_repeated_request(&state, &request.user, &request.paid_request).await?;
-            return stream.ok_or(refusal);
+    let user = request.user.clone();
+    let paid_request = request.paid_request.clone();
+    match admit_request(&state, request).await {
+        Ok(Admission::Started(start)) => Ok(stream::stream_reply(state, user.id, *start)),
+        Ok(Admission::Repeated { reply_ids }) => {
+            resume_first_reply(&state, user.id, &reply_ids).await
         }
-    };
-
-    // A disconnect drops this future. The task continues, so a charge always gets its reply.
-    let span = tracing::info_span!("reply", reply_id = %publisher.reply_id);
-    let task = state
-        .tasks
-        .spawn(charge_and_generate(state.clone(), request, publisher).instrument(span));
-    match task.await.context("admission task panicked")?? {
-        Admission::Started(start) => Ok(stream::stream_reply(state, user_id, *start)),
-        Admission::Repeated { reply_ids } => resume_first_reply(&state, user_id, &reply_ids).await,
+        // What refuses a new request, such as a later turn, does not apply to a charged one.
+        Err(refusal @ ApiError::Refused { .. }) => {
+            let stream = resume_repeated_request(&state, &user, &paid_request).await?;
+            stream.ok_or(refusal)
+        }
+        Err(error) => Err(error),
     }
 }
 
@@ -76,6 +71,16 @@ async fn resume_first_reply(
 ) -> Result<Response, ApiError> {
     let reply_id = reply_ids.first().context("charge has no job_ids")?;
     stream::resume_reply(state.clone(), user_id, *reply_id).await
+}
+
+async fn admit_request(state: &AppState, request: ReplyRequest) -> Result<Admission, ApiError> {
+    let publisher = reserve_capacity(state, &request)?;
+    // A disconnect drops this future. The task continues, so a charge always gets its reply.
+    let span = tracing::info_span!("reply", reply_id = %publisher.reply_id);
+    let task = state
+        .tasks
+        .spawn(charge_and_generate(state.clone(), request, publisher).instrument(span));
+    task.await.context("admission task panicked")?
 }
 
 fn reserve_capacity(state: &AppState, request: &ReplyRequest) -> Result<ReplyPublisher, ApiError> {

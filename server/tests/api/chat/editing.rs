@@ -78,6 +78,22 @@ async fn charges_repeated_edit_once(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn returns_original_reply_when_edit_is_repeated_after_later_turn(pool: PgPool) {
+    let (_server, chat) = start_test_chat(pool).await;
+    let path = chat.send_message("One").await.build_edit_path();
+    let send_edit = || {
+        let request = chat.build_post_request(&path, json!({ "text": "Edited" }));
+        read_reply(request.header("Idempotency-Key", "key-1"))
+    };
+    let original = send_edit().await;
+    chat.send_message("Two").await;
+
+    let repetition = send_edit().await;
+
+    assert_eq!(repetition.get_reply_id(), original.get_reply_id());
+}
+
+#[sqlx::test]
 async fn refuses_message_before_last_turn(pool: PgPool) {
     let (_server, chat) = start_test_chat(pool).await;
     let first_reply = chat.send_message("One").await;
