@@ -2,7 +2,10 @@
 
 use axum::{extract::State, http::StatusCode};
 use serde::Deserialize;
-use utoipa::ToSchema;
+use utoipa::{
+    ToSchema,
+    openapi::{ObjectBuilder, Type},
+};
 use validator::{Validate, ValidationError};
 
 use super::{lock_account_exclusively, queries};
@@ -20,8 +23,8 @@ const CONFIRMATION_WORDS: [&str; 2] = ["DELETE", "حذف"];
 
 #[derive(Deserialize, Validate, ToSchema)]
 pub struct DeletionRequest {
-    /// `DELETE` or `حذف`.
     #[validate(custom(function = validate_confirmation))]
+    #[schema(schema_with = build_confirmation_schema)]
     confirmation: String,
 }
 
@@ -81,6 +84,12 @@ impl JobHandler for ErasureHandler {
         // Last, because the rows above reference the files.
         media_files::erase_user_data(state, user_id).await
     }
+}
+
+fn build_confirmation_schema() -> ObjectBuilder {
+    ObjectBuilder::new()
+        .schema_type(Type::String)
+        .enum_values(Some(CONFIRMATION_WORDS))
 }
 
 fn validate_confirmation(confirmation: &str) -> Result<(), ValidationError> {

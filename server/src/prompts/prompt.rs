@@ -53,15 +53,19 @@ pub struct Prompt {
 pub struct NewPrompt {
     pub category: PromptCategory,
     pub target: PromptTarget,
+    /// At most `limits.promptTitleCharacters` of `/catalog`.
     #[validate(
         length(max = "(CATALOG.limits.prompt_title_characters as u64)"),
         custom(function = validate_not_blank)
     )]
+    #[schema(min_length = 1)]
     pub title: String,
+    /// At most `limits.chatMessageCharacters` of `/catalog`.
     #[validate(
         length(max = "(CATALOG.limits.chat_message_characters as u64)"),
         custom(function = validate_not_blank)
     )]
+    #[schema(min_length = 1)]
     pub body: String,
     pub language: Locale,
 }
@@ -71,15 +75,19 @@ pub struct NewPrompt {
 pub struct PromptChanges {
     pub category: Option<PromptCategory>,
     pub target: Option<PromptTarget>,
+    /// At most `limits.promptTitleCharacters` of `/catalog`.
     #[validate(
         length(max = "(CATALOG.limits.prompt_title_characters as u64)"),
         custom(function = validate_not_blank)
     )]
+    #[schema(min_length = 1)]
     pub title: Option<String>,
+    /// At most `limits.chatMessageCharacters` of `/catalog`.
     #[validate(
         length(max = "(CATALOG.limits.chat_message_characters as u64)"),
         custom(function = validate_not_blank)
     )]
+    #[schema(min_length = 1)]
     pub body: Option<String>,
     pub language: Option<Locale>,
 }

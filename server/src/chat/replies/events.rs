@@ -2,7 +2,10 @@
 
 use axum::response::sse::Event;
 use serde::Serialize;
-use utoipa::ToSchema;
+use utoipa::{
+    PartialSchema, ToSchema,
+    openapi::{ObjectBuilder, OneOfBuilder, Ref, RefOr, Schema, Type},
+};
 
 use super::ReplyContent;
 use crate::{
@@ -10,8 +13,8 @@ use crate::{
     media_files,
 };
 
-/// The data of the events `start`, `delta`, `audio` and `end`.
-#[derive(Serialize, ToSchema)]
+/// Serializes as the event's `data`.
+#[derive(Serialize)]
 #[serde(untagged)]
 pub enum ReplyEvent {
     Start(Box<StartEvent>),
@@ -61,6 +64,47 @@ impl ReplyEvent {
         };
         Event::default().event(name).json_data(self)
     }
+}
+
+/// OpenAPI describes a whole server-sent event, in which `data` is a string of JSON.
+impl PartialSchema for ReplyEvent {
+    fn schema() -> RefOr<Schema> {
+        OneOfBuilder::new()
+            .item(build_event_schema::<StartEvent>("start"))
+            .item(build_event_schema::<DeltaEvent>("delta"))
+            .item(build_event_schema::<AudioEvent>("audio"))
+            .item(build_event_schema::<EndEvent>("end"))
+            .into()
+    }
+}
+
+impl ToSchema for ReplyEvent {
+    fn schemas(schemas: &mut Vec<(String, RefOr<Schema>)>) {
+        register_schema::<StartEvent>(schemas);
+        register_schema::<DeltaEvent>(schemas);
+        register_schema::<AudioEvent>(schemas);
+        register_schema::<EndEvent>(schemas);
+    }
+}
+
+fn build_event_schema<Data: ToSchema>(event_name: &str) -> ObjectBuilder {
+    let event = ObjectBuilder::new()
+        .schema_type(Type::String)
+        .enum_values(Some([event_name]));
+    let data = ObjectBuilder::new()
+        .schema_type(Type::String)
+        .content_media_type("application/json")
+        .content_schema(Some(Ref::from_schema_name(Data::name())));
+    ObjectBuilder::new()
+        .property("event", event)
+        .required("event")
+        .property("data", data)
+        .required("data")
+}
+
+fn register_schema<Data: ToSchema>(schemas: &mut Vec<(String, RefOr<Schema>)>) {
+    schemas.push((Data::name().into(), Data::schema()));
+    Data::schemas(schemas);
 }
 
 impl StartEvent {
