@@ -23,6 +23,11 @@ const { paths, components } = JSON.parse(
 );
 const ajv = addFormats(new Ajv({ strict: false, allErrors: true }));
 
+function findErrors(schema, value) {
+  const validate = ajv.compile({ ...schema, components });
+  return validate(value) ? [] : validate.errors;
+}
+
 // The operating system, not the app, requests the passkey association files.
 const appOperations = Object.entries(paths)
   .filter(([path]) => !path.startsWith('/.well-known/'))
@@ -51,20 +56,22 @@ async function sendSampleRequest(method, path) {
   });
 }
 
-/** Returns the JSON values of a response: none, its body, or each event's data. */
-function listJsonValues(mediaType, body) {
-  if (mediaType === 'text/event-stream') {
-    return parseEventStream(body).map(({ data }) => JSON.parse(data));
-  }
-  return mediaType === 'application/json' ? [body] : [];
+/** Ajv does not apply `contentSchema`, which describes an event's data. */
+function findEventErrors({ event, data }) {
+  const { properties } = components.schemas.ReplyEvent.oneOf.find(variant =>
+    variant.properties.event.enum.includes(event),
+  );
+  return findErrors(properties.data.contentSchema, JSON.parse(data));
 }
 
 function listSchemaErrors({ status, headers, data }, responses) {
   const mediaType = headers['content-type']?.split(';')[0];
-  return listJsonValues(mediaType, data).flatMap(value => {
-    const { schema } = responses[status].content[mediaType];
-    return ajv.validate({ ...schema, components }, value) ? [] : ajv.errors;
-  });
+  if (mediaType === 'text/event-stream') {
+    return parseEventStream(data).flatMap(findEventErrors);
+  }
+  return mediaType === 'application/json'
+    ? findErrors(responses[status].content[mediaType].schema, data)
+    : [];
 }
 
 test.each(appOperations)(
