@@ -20,12 +20,17 @@ function hasFfmpeg() {
   return ['ffmpeg', 'ffprobe'].every(findExecutable);
 }
 
-function requireRustBuildTools() {
-  for (const [command, product] of Object.entries(RUST_BUILD_TOOLS)) {
+/** `products` maps each command to the product that provides it. */
+function requireCommands(products) {
+  for (const [command, product] of Object.entries(products)) {
     if (!findExecutable(command)) {
       throw new SetupError(`${command} is not on PATH. Install ${product}.`);
     }
   }
+}
+
+function requireRustBuildTools() {
+  requireCommands(RUST_BUILD_TOOLS);
 }
 
 function findChromium() {
@@ -60,6 +65,7 @@ module.exports = {
   findChromium,
   findFreePort,
   hasFfmpeg,
+  requireCommands,
   requireFreePort,
   requireRustBuildTools,
 };

@@ -7,13 +7,18 @@ const { PROJECT_DIRECTORY } = require('./paths');
 
 /**
  * Starts a child process in the project directory, with `env` added to this
- * process's variables. It receives SIGTERM on `stop` and when this process exits.
+ * process's variables. It receives SIGTERM when this process exits.
  */
-function startProcess(command, commandArguments, { env, stdio } = {}) {
+function startProcess(
+  command,
+  commandArguments,
+  { env, ...spawnOptions } = {},
+) {
   const child = spawn(command, commandArguments, {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, ...env },
-    stdio: stdio ?? ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', 'inherit', 'inherit'],
+    ...spawnOptions,
   });
   const terminateChild = () => child.kill();
   process.on('exit', terminateChild);
@@ -27,8 +32,8 @@ function startProcess(command, commandArguments, { env, stdio } = {}) {
     stdout: child.stdout,
     stderr: child.stderr,
     exitStatus,
-    async stop() {
-      terminateChild();
+    async stop(signalName = 'SIGTERM') {
+      child.kill(signalName);
       await exitStatus;
     },
   };
