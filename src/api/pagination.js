@@ -1,5 +1,8 @@
+import { baseApi } from './baseApi';
+
 // RTK Query reads a null page parameter as "no more pages".
 const FIRST_PAGE_CURSOR = '';
+const ALWAYS_REFETCHED_PAGE_COUNT = 3;
 
 export const EMPTY_PAGES = {
   pages: [{ items: [], nextCursor: null }],
@@ -16,11 +19,28 @@ export function buildCursorQuery(buildRequest) {
       initialPageParam: FIRST_PAGE_CURSOR,
       getNextPageParam: lastPage => lastPage.nextCursor,
     },
-    query: ({ queryArg, pageParam }) => {
+    queryFn: ({ queryArg, pageParam }, api, extraOptions, baseQuery) => {
+      const selectList = baseApi.endpoints[api.endpoint].select(queryArg);
+      const page = findReusablePage(selectList(api.getState()).data, pageParam);
+      if (page) {
+        return { data: page };
+      }
       const { url, params } = buildRequest(queryArg);
-      return { url, params: { ...params, cursor: pageParam || undefined } };
+      const cursor = pageParam || undefined;
+      return baseQuery({ url, params: { ...params, cursor } });
     },
   };
+}
+
+/**
+ * A refetch asks for every loaded page in turn. Beyond the first few, a page is
+ * requested again only if an added or removed item has changed its `cursor`.
+ */
+function findReusablePage(data, cursor) {
+  const pageIndex = data?.pageParams.indexOf(cursor) ?? -1;
+  return pageIndex >= ALWAYS_REFETCHED_PAGE_COUNT
+    ? data.pages[pageIndex]
+    : undefined;
 }
 
 export function getPageItems(data) {

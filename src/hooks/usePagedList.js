@@ -26,7 +26,8 @@ export const usePagedList = ({
     items,
     isLoading: !currentData && isFetching,
     error: currentData || isFetching ? undefined : error,
-    refresh: () => refetch(),
+    // The user is at the start of the list, so later pages load again on demand.
+    refresh: () => refetch({ refetchCachedPages: false }),
     isLoadingMore: isFetchingNextPage,
     loadMore,
   };
