@@ -41,13 +41,14 @@ const Blocks = memo(
   ({ blocks, firstIndex = 0, trailingListScript, isStreaming = false }) => {
     const scripts = resolveBlockScripts(blocks, trailingListScript);
 
-    return blocks.map(({ token, itemNumber, continuesList }, index) => (
+    return blocks.map((block, index) => (
       <MarkdownBlock
         key={firstIndex + index}
-        token={token}
+        token={block.token}
         script={scripts[index]}
-        itemNumber={itemNumber}
-        continuesList={continuesList}
+        itemNumber={block.itemNumber}
+        continuesList={block.continuesList}
+        continuesParagraph={block.continuesParagraph}
         isStreaming={isStreaming && index === blocks.length - 1}
       />
     ));

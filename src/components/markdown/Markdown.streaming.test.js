@@ -33,6 +33,22 @@ test('does not render a finished paragraph again during 3,000 deltas', async () 
 });
 
 test.each([
+  ['paragraph', `${'Finished\n'.repeat(20)}Op`],
+  ['quote', `${'> Finished\n'.repeat(20)}> Op`],
+  ['table', `| Name |\n|---|\n${'| Finished |\n'.repeat(20)}| Op`],
+])('renders only the last line of a %s on a delta', async (_, text) => {
+  await renderComponent(<Markdown text={text} isStreaming />);
+  const renderLine = jest
+    .spyOn(inlineRenderer, 'renderInlineTokens')
+    .mockClear();
+
+  await screen.rerender(<Markdown text={`${text}en`} isStreaming />);
+
+  const renderedTexts = renderLine.mock.calls.map(([tokens]) => tokens[0].text);
+  expect(renderedTexts).toEqual(['Open']);
+});
+
+test.each([
   ['bold text', 'Stay in **Karim', 'Stay in Karim'],
   ['a closing marker', 'Stay in **Karimabad*', 'Stay in Karimabad'],
   ['a link', 'See [the map](https://exa', 'See the map'],

@@ -1,7 +1,10 @@
+import { memo } from 'react';
+import { getSource, splitLines } from '../../utils/markdown/lines';
 import { getProseText } from '../../utils/markdown/plainText';
 import { detectScript } from '../../utils/script';
 import { BilingualText } from '../common/BilingualText';
 import { Paragraph } from '../common/Paragraph';
+import { buildPropsComparator } from './buildPropsComparator';
 import { renderInlineTokens } from './renderInlineTokens';
 import { StreamingDot } from './StreamingDot';
 
@@ -11,35 +14,39 @@ import { StreamingDot } from './StreamingDot';
  * stay aligned with its marker.
  */
 export const TextBlock = ({ token, script, isStreaming, isTopLevel }) => {
-  const Line = isTopLevel ? Paragraph : BilingualText;
   const lines = splitLines(
     token.tokens ?? [{ ...token, text: token.text.trim() }],
   );
-  const headingProps = token.type === 'heading' && {
-    role: 'heading',
-    variant: token.depth === 1 ? 'title' : 'heading',
-  };
 
   return lines.map((tokens, index) => (
-    <Line
+    <TextLine
       key={index}
-      script={detectScript(getProseText(tokens), script)}
-      {...headingProps}
-    >
-      {renderInlineTokens(tokens)}
-      {isStreaming && index === lines.length - 1 && <StreamingDot isInline />}
-    </Line>
+      tokens={tokens}
+      blockScript={script}
+      headingDepth={token.depth}
+      isStreaming={isStreaming && index === lines.length - 1}
+      isTopLevel={isTopLevel}
+    />
   ));
 };
 
-function splitLines(tokens) {
-  const lines = [[]];
-  for (const token of tokens) {
-    if (token.type === 'br') {
-      lines.push([]);
-    } else {
-      lines.at(-1).push(token);
-    }
-  }
-  return lines;
-}
+const TextLine = memo(
+  ({ tokens, blockScript, headingDepth, isStreaming, isTopLevel }) => {
+    const Line = isTopLevel ? Paragraph : BilingualText;
+    const headingProps = headingDepth && {
+      role: 'heading',
+      variant: headingDepth === 1 ? 'title' : 'heading',
+    };
+
+    return (
+      <Line
+        script={detectScript(getProseText(tokens), blockScript)}
+        {...headingProps}
+      >
+        {renderInlineTokens(tokens)}
+        {isStreaming && <StreamingDot isInline />}
+      </Line>
+    );
+  },
+  buildPropsComparator(({ tokens }) => ({ tokens: getSource(tokens) })),
+);

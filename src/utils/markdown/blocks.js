@@ -1,20 +1,23 @@
 import { detectScript } from '../script';
 import { lexMarkdown } from './lexer';
+import { splitParagraph } from './lines';
 import { getProseText } from './plainText';
 
 /**
  * @typedef {object} Block
- * @property {object} token A marked block token. Each item of a top-level list
- *   is a block, so that a long list is not lexed again on every delta.
+ * @property {object} token A marked block token. Each top-level list item and
+ *   paragraph line is a block, so that a delta does not lex the earlier ones again.
  * @property {'urdu' | 'latin'} script For a list item, that of most items so far.
  * @property {number} [itemNumber] Set for the items of an ordered list.
  * @property {number} [urduItemLead] Urdu items minus Latin items so far.
  * @property {boolean} [continuesList]
+ * @property {boolean} [continuesParagraph]
+ * @property {boolean} [hasNextLine] No blank line follows this paragraph line.
  */
 
 /**
  * Splits `source` into blocks. `previousBlock` is the block before `source`,
- * whose list the first block may continue.
+ * whose list or paragraph the first block may continue.
  * @returns {Block[]}
  */
 export function lexBlocks(source, previousBlock) {
@@ -26,6 +29,8 @@ export function lexBlocks(source, previousBlock) {
       token.items.forEach(item =>
         blocks.push(buildListItemBlock(item, token, getLastBlock())),
       );
+    } else if (token.type === 'paragraph') {
+      blocks.push(...buildLineBlocks(token, getLastBlock()));
     } else if (token.type !== 'space') {
       blocks.push({ token, script: detectBlockScript(token, getLastBlock()) });
     }
@@ -50,6 +55,16 @@ export function resolveBlockScripts(blocks, trailingListScript) {
 
 function detectBlockScript(token, previousBlock) {
   return detectScript(getProseText([token]), previousBlock?.script);
+}
+
+function buildLineBlocks(paragraph, previousBlock) {
+  const paragraphScript = detectBlockScript(paragraph, previousBlock);
+  return splitParagraph(paragraph).map((line, index, lines) => ({
+    token: line,
+    script: detectScript(getProseText([line]), paragraphScript),
+    continuesParagraph: index > 0 || Boolean(previousBlock?.hasNextLine),
+    hasNextLine: index < lines.length - 1,
+  }));
 }
 
 function buildListItemBlock(item, list, previousBlock) {

@@ -15,6 +15,10 @@ const DOCUMENTS = [
   'Solve:\n\\[\nx^2\n- 4\n\\]\nDone',
   '۱۔ پہلا\n۲۔ دوسرا\n۳۔ تیسرا',
   'One\r\n\r\nTwo\r\n\r\nThree',
+  'One\n**Two**\nThree\n\nFour\nFive',
+  '*One\nTwo\nThree\nFour*\n\nEnd',
+  'In the year\n1947. It was\nAugust\n\nEnd',
+  'One\n    Indented\nThree\n\nEnd',
   CONVERSATIONS.budget.en.reply,
   CONVERSATIONS.freelancing.ur.reply,
 ];
@@ -23,6 +27,8 @@ const describeBlock = ({ token, ...layout }) => ({
   type: token.type,
   source: token.raw.trim(),
   ...layout,
+  // Only the parser reads it. A table's header streams as a line of text at first.
+  hasNextLine: undefined,
 });
 
 function streamText(text, deltaLength) {
@@ -47,6 +53,7 @@ test.each(DOCUMENTS)(
 
 test.each([
   ['paragraphs', 'یہ ایک لمبے جواب کا ایک حصہ ہے۔\n\n'],
+  ['lines', 'یہ ایک لمبی نظم کا ایک مصرع ہے\n'],
   ['list items', '1. یہ ایک لمبی فہرست کا ایک حصہ ہے۔\n'],
 ])('lexes at most two of 200 %s on a delta', (_, blockText) => {
   const lexMarkdown = jest.spyOn(lexer, 'lexMarkdown').mockClear();
