@@ -7,8 +7,11 @@ export default defineConfig(baseConfig, {
   testMatch: '*.js',
   outputDir: '../out/screenshot-failures',
   timeout: 300_000,
-  use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
-  projects: ['en', 'ur'].map(language => ({
+  use: {
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 2),
+    contextOptions: { reducedMotion: 'reduce' },
+  },
+  projects: ['ur', 'en'].map(language => ({
     name: language,
     use: { language },
   })),

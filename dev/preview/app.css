@@ -89,3 +89,15 @@ textarea {
 [dir='auto'] span {
   line-height: 0;
 }
+
+/* The system text size. fontScale.js sets the class and the custom properties. */
+.scaled-text [style*='--font-size'] {
+  --text-scale: min(var(--font-scale), var(--max-font-scale, infinity));
+  font-size: calc(var(--font-size) * var(--text-scale)) !important;
+  line-height: calc(var(--line-height) * var(--text-scale)) !important;
+}
+
+/* A phone does not draw truncated lines. A browser draws them in Nastaliq's padding. */
+[style*='line-clamp'][style*='padding'] {
+  clip-path: inset(0 0 0.8em);
+}

@@ -6,6 +6,7 @@ const DEFAULT_CONTROLS = {
   isOffline: false,
   deniedPermissions: [],
   billingOutcome: 'success',
+  fontScale: 1,
 };
 
 export function getControls() {

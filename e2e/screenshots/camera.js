@@ -4,7 +4,14 @@ import { openFeature, pickFile } from '../support/documents';
 
 test.beforeEach(({ user, openApp }) => openApp(user));
 
-test('camera capture', async ({ page, t, language, chat, captureScreen }) => {
+test('camera capture', async ({
+  page,
+  t,
+  language,
+  chat,
+  device,
+  captureScreen,
+}) => {
   const content = await renderImage({
     sceneName: 'chai-cup',
     width: 768,
@@ -20,6 +27,9 @@ test('camera capture', async ({ page, t, language, chat, captureScreen }) => {
   });
   await chat.input.fill(CONVERSATIONS.photo[language].question);
   await captureScreen('camera-question');
+
+  await device.updateControls({ isOffline: true });
+  await captureScreen('camera-offline');
 });
 
 test('camera denied', async ({ page, t, chat, device, captureScreen }) => {

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { getButton, openTab } from '../support/locators';
+import { pauseRequests } from '../support/requests';
 
 test.use({ plan: 'allinone' });
 
@@ -85,6 +86,10 @@ test('Gallery with creations', async ({
   await openDetail('skylineDusk');
   await captureScreen('creation-detail-image');
 
+  await device.updateControls({ isOffline: true });
+  await captureScreen('creation-detail-offline');
+  await device.updateControls({ isOffline: false });
+
   await getButton(page, t('common:delete')).click();
   await captureScreen('creation-detail-deletion');
   await getButton(page, t('common:cancel')).click();
@@ -92,4 +97,27 @@ test('Gallery with creations', async ({
   await getButton(page, t('common:save')).click();
   await expect(getButton(page, t('common:openSettings'))).toBeVisible();
   await captureScreen('creation-detail-permission-denied');
+});
+
+test('creation that is not cached', async ({
+  page,
+  user,
+  openApp,
+  t,
+  captureScreen,
+}) => {
+  const [creation] = await user.createCreations({ kind: 'image' });
+  const failRequests = await pauseRequests(page, '**/api/creations/*');
+  await openApp(user);
+  await page.evaluate(async creationId => {
+    const { showNotification, pressNotification } = window.previewDevice;
+    await showNotification({ id: creationId, data: { creationId } });
+    pressNotification(creationId);
+  }, creation.id);
+  await expect(getButton(page, t('common:back'))).toBeVisible();
+  await captureScreen('creation-detail-loading');
+
+  await failRequests();
+  await expect(page.getByText(t('gallery:detailLoadFailed'))).toBeVisible();
+  await captureScreen('creation-detail-error');
 });

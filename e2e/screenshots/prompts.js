@@ -57,6 +57,10 @@ test('Prompt Library', async ({
   await page.getByRole('textbox').last().fill(body);
   await captureScreen('prompt-editor');
 
+  await device.updateControls({ isOffline: true });
+  await captureScreen('prompt-editor-offline');
+  await device.updateControls({ isOffline: false });
+
   await getButton(page, t('common:save')).click();
   await getButton(page, t('prompts:openMenu', { title })).waitFor();
   await device.updateControls({ isOffline: true });

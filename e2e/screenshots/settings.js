@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { addVirtualAuthenticator } from '../support/passkeys';
+import { pauseRequests } from '../support/requests';
 import { openSettingsRow } from '../support/settings';
 
 test.use({ plan: 'allinone' });
@@ -24,6 +25,7 @@ test('settings', async ({ page, user, openApp, device, t, captureScreen }) => {
     t('settings:replyLanguage.title'),
     'settings-reply-language',
   );
+  await captureSheet(t('voice:voices.default'), 'settings-default-voice');
   await captureSheet(t('settings:signOut.label'), 'settings-sign-out');
   await captureSheet(t('account:deletion.label'), 'settings-deletion');
 
@@ -34,8 +36,18 @@ test('settings', async ({ page, user, openApp, device, t, captureScreen }) => {
 
 test('passkeys', async ({ page, user, openApp, t, captureScreen }) => {
   await addVirtualAuthenticator(page);
+  const failRequests = await pauseRequests(page, '**/api/**/passkeys');
   await openApp(user);
   await openSettingsRow(page, t, t('account:passkeys.title'));
+  await expect(page.getByRole('progressbar')).toBeInViewport();
+  await captureScreen('passkeys-loading');
+
+  await failRequests();
+  await expect(page.getByText(t('account:passkeys.loadError'))).toBeVisible();
+  await captureScreen('passkeys-error');
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: t('retry') }).click();
   await expect(
     page.getByText(t('account:passkeys.empty.title')),
   ).toBeInViewport();
@@ -52,6 +64,7 @@ test('custom instructions', async ({
   user,
   providers,
   openApp,
+  device,
   t,
   captureScreen,
 }) => {
@@ -68,8 +81,16 @@ test('custom instructions', async ({
     .click();
   await captureScreen('instructions');
 
+  await device.updateControls({ isOffline: true });
+  await captureScreen('instructions-offline');
+  await device.updateControls({ isOffline: false });
+
   providers.setBehavior('moderation', 'blocked');
   await page.getByRole('button', { name: t('save') }).click();
   await expect(page.getByText(t('errors:content_blocked'))).toBeVisible();
   await captureScreen('instructions-blocked');
+
+  await page.getByRole('button', { name: t('back'), exact: true }).click();
+  await expect(page.getByText(t('discard.title'))).toBeInViewport();
+  await captureScreen('instructions-discard');
 });

@@ -24,7 +24,7 @@ test('welcome', async ({ page, openApp, device, t, captureScreen }) => {
   await captureScreen('welcome-offline');
 });
 
-test('code entry', async ({ page, openApp, t, captureScreen }) => {
+test('code entry', async ({ page, openApp, device, t, captureScreen }) => {
   await openApp();
   await page
     .getByLabel(t('signIn:email'), { exact: true })
@@ -37,4 +37,7 @@ test('code entry', async ({ page, openApp, t, captureScreen }) => {
   await codeField.fill('482917');
   await expect(page.getByText(t('errors:invalid_code'))).toBeVisible();
   await captureScreen('code-entry-wrong');
+
+  await device.updateControls({ isOffline: true });
+  await captureScreen('code-entry-offline');
 });

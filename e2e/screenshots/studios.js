@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { getButton, getRadio } from '../support/locators';
+import { pauseRequests } from '../support/requests';
 import {
   fillStudioPrompt,
   generateImages,
@@ -61,6 +62,23 @@ test('Image Studio', async ({
   await generateAgainButton.click();
   await expect(page.getByText(t('studio:blocked.description'))).toBeVisible();
   await captureScreen('image-studio-blocked');
+});
+
+test('Image Studio without a catalog', async ({
+  page,
+  user,
+  openApp,
+  t,
+  captureScreen,
+}) => {
+  const failRequests = await pauseRequests(page, '**/api/catalog');
+  await openApp(user);
+  await getButton(page, t('home:tiles.image')).click();
+  await captureScreen('image-studio-loading');
+
+  await failRequests();
+  await expect(page.getByText(t('common:screenLoadFailed'))).toBeVisible();
+  await captureScreen('image-studio-error');
 });
 
 test('Image Studio without a provider', async ({

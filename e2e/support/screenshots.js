@@ -2,12 +2,19 @@ import { resolveProjectPath } from '../../dev/stack/paths';
 
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 360, height: 640 };
-// Consecutive variants differ in one property, which halves the re-rendering.
+const NARROW_PHONE = { width: 360, height: 800 };
+// Consecutive variants share a theme or a size, which reduces re-rendering.
 const VARIANTS = [
-  { colorScheme: 'light', viewport: LARGE_PHONE },
-  { colorScheme: 'dark', viewport: LARGE_PHONE },
-  { colorScheme: 'dark', viewport: SMALL_PHONE },
-  { colorScheme: 'light', viewport: SMALL_PHONE },
+  { name: 'light.390', colorScheme: 'light', viewport: LARGE_PHONE },
+  { name: 'dark.390', colorScheme: 'dark', viewport: LARGE_PHONE },
+  { name: 'dark.360', colorScheme: 'dark', viewport: SMALL_PHONE },
+  { name: 'light.360', colorScheme: 'light', viewport: SMALL_PHONE },
+  {
+    name: 'large-text',
+    colorScheme: 'light',
+    viewport: NARROW_PHONE,
+    fontScale: 2,
+  },
 ];
 
 /**
@@ -38,9 +45,13 @@ async function waitForStableLayout({ stableFrameCount, maxFrameCount }) {
   observer.disconnect();
 }
 
-async function applyVariant(page, { colorScheme, viewport }) {
+async function applyVariant(page, { colorScheme, viewport, fontScale = 1 }) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
+  await page.evaluate(
+    controls => window.previewDevice.updateControls(controls),
+    { fontScale },
+  );
   await page.evaluate(waitForStableLayout, {
     stableFrameCount: 12,
     maxFrameCount: 60,
@@ -48,18 +59,17 @@ async function applyVariant(page, { colorScheme, viewport }) {
 }
 
 /**
- * Saves the page's current state in each theme and size that matches
- * `SCREENSHOT_VARIANTS`, as `out/screenshots/<baseName>.<theme>.<width>.png`.
+ * Saves the page's current state in each variant whose name matches
+ * `SCREENSHOT_VARIANTS`, as `out/screenshots/<baseName>.<variant>.png`.
  */
 export async function captureVariants(page, baseName) {
   const variantPattern = new RegExp(process.env.SCREENSHOT_VARIANTS ?? '');
   for (const variant of VARIANTS) {
-    const variantName = `${variant.colorScheme}.${variant.viewport.width}`;
-    if (variantPattern.test(variantName)) {
+    if (variantPattern.test(variant.name)) {
       await applyVariant(page, variant);
       await page.screenshot({
         path: resolveProjectPath(
-          `out/screenshots/${baseName}.${variantName}.png`,
+          `out/screenshots/${baseName}.${variant.name}.png`,
         ),
       });
     }

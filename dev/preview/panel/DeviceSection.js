@@ -3,6 +3,8 @@ import { useEffect, useState } from 'react';
 import { getControls, subscribeToControls, updateControls } from '../controls';
 import { OptionGroup } from './OptionGroup';
 
+const FONT_SCALE_LABELS = { '1.0': '100%', 1.3: '130%', '2.0': '200%' };
+
 const NETWORK_LABELS = { online: 'Online', offline: 'Offline' };
 
 const PERMISSION_LABELS = {
@@ -20,7 +22,7 @@ const BILLING_OUTCOME_LABELS = {
 
 export const DeviceSection = ({ children }) => {
   const [controls, setControls] = useState(getControls);
-  const { isOffline, deniedPermissions, billingOutcome } = controls;
+  const { fontScale, isOffline, deniedPermissions, billingOutcome } = controls;
 
   useEffect(() => subscribeToControls(() => setControls(getControls())), []);
 
@@ -35,6 +37,12 @@ export const DeviceSection = ({ children }) => {
     <section>
       <h2>Device</h2>
       {children}
+      <OptionGroup
+        label="Text size"
+        optionLabels={FONT_SCALE_LABELS}
+        selectedValues={[fontScale.toFixed(1)]}
+        onSelect={value => updateControls({ fontScale: Number(value) })}
+      />
       <OptionGroup
         label="Network"
         optionLabels={NETWORK_LABELS}
