@@ -73,7 +73,7 @@ export const TEXT_VARIANTS = {
 
 /** Layouts hold up to 200% text. iOS accessibility sizes above that are clamped. */
 export const MAX_FONT_SCALE = 2;
-/** The limit for text in a header, the tab bar or a ring, which cannot wrap or scroll. */
+/** The limit for text that cannot wrap or scroll: bars, segments, rings and overlays. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
 const NASTALIQ_VERTICAL_OVERHANG_EM = 0.8;

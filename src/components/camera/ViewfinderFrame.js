@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../hooks/useStyles';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { BilingualText } from '../common/BilingualText';
 import { DirectionView } from '../common/DirectionView';
 
@@ -31,6 +32,7 @@ export const ViewfinderFrame = ({ hint, children }) => {
           weight="medium"
           color="onMedia"
           align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {hint}
         </BilingualText>
@@ -39,7 +41,7 @@ export const ViewfinderFrame = ({ hint, children }) => {
   );
 };
 
-const buildStyles = ({ colors, radii, spacing }) =>
+const buildStyles = ({ colors, radii, spacing, isLargeText }) =>
   StyleSheet.create({
     frame: {
       flex: 1,
@@ -63,6 +65,8 @@ const buildStyles = ({ colors, radii, spacing }) =>
     hint: {
       justifyContent: 'center',
       minHeight: 36,
+      // A wider hint would cover the corner marks.
+      margin: isLargeText ? spacing.md : 0,
       paddingHorizontal: 14,
       borderRadius: radii.hero,
       backgroundColor: colors.mediaOverlay,

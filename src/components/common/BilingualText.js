@@ -2,17 +2,14 @@ import { useMemo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import {
-  buildNastaliqInsets,
-  MAX_FONT_SCALE,
-  TEXT_VARIANTS,
-} from '../../theme/typography';
+import { buildNastaliqInsets, TEXT_VARIANTS } from '../../theme/typography';
 import {
   containsUrdu,
   detectScript,
   getDirectionMark,
   getScriptDirection,
 } from '../../utils/script';
+import { useMaxFontScale } from './BarTextScope';
 import {
   extractText,
   getFontFamily,
@@ -41,6 +38,7 @@ export const BilingualText = ({
   ...textProps
 }) => {
   const { colors, tints, fontScale } = useTheme();
+  const maxFontScale = useMaxFontScale();
   const text = extractText(children);
   const script = forcedScript ?? (isLtr ? 'latin' : detectScript(text));
   const format = useMemo(
@@ -63,7 +61,7 @@ export const BilingualText = ({
     <TextFormatContext value={format}>
       <Text
         role={HEADING_VARIANTS.includes(variant) ? 'heading' : undefined}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         {...textProps}
         style={[textStyle, isTabular && styles.tabular, style]}
       >

@@ -128,7 +128,11 @@ export const Button = ({
 
 const buildStyles = ({ colors, spacing, radii, isUrdu, isLargeText }) =>
   StyleSheet.create({
-    button: { alignItems: 'center', justifyContent: 'center' },
+    button: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      maxWidth: '100%',
+    },
     large: {
       minHeight: 52,
       paddingVertical: spacing.sm,

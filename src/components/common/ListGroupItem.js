@@ -18,16 +18,16 @@ const buildStyles = ({ colors, radii }) =>
     item: {
       overflow: 'hidden',
       borderWidth: 1,
-      borderTopWidth: 0,
+      borderBottomWidth: 0,
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
     first: {
-      borderTopWidth: 1,
       borderTopStartRadius: radii.card,
       borderTopEndRadius: radii.card,
     },
     last: {
+      borderBottomWidth: 1,
       borderBottomStartRadius: radii.card,
       borderBottomEndRadius: radii.card,
     },

@@ -86,14 +86,14 @@ function renderDetail(detail) {
   );
 }
 
-const buildStyles = ({ colors, spacing, isUrdu }) =>
+const buildStyles = ({ colors, spacing, isUrdu, isLargeText }) =>
   StyleSheet.create({
     row: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
       minHeight: 52,
-      paddingVertical: 6,
+      paddingVertical: isLargeText ? 10 : 6,
       paddingHorizontal: 14,
     },
     twoLineRow: { minHeight: isUrdu ? 78 : 64 },

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStyles } from '../../hooks/useStyles';
+import { BarTextScope } from './BarTextScope';
 import { BilingualText } from './BilingualText';
 import { Card } from './Card';
 
@@ -40,7 +41,11 @@ export const Notification = ({ notification, onHide }) => {
     });
   }, [notification, isMotionReduced, onHide]);
 
-  return <NotifierRoot ref={notifierRef} omitGlobalMethodsHookup />;
+  return (
+    <BarTextScope>
+      <NotifierRoot ref={notifierRef} omitGlobalMethodsHookup />
+    </BarTextScope>
+  );
 };
 
 /** `NotifierRoot` makes the whole card one button. */

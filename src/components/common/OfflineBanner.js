@@ -38,7 +38,6 @@ const buildStyles = ({ colors, spacing }) =>
       justifyContent: 'center',
       gap: spacing.sm,
       minHeight: 40,
-      marginBottom: spacing.xs,
       backgroundColor: colors.warningSoft,
     },
   });

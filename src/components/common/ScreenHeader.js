@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../hooks/useStyles';
-import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { BilingualText } from './BilingualText';
 import { IconButton } from './IconButton';
 
@@ -38,7 +37,6 @@ export const ScreenHeader = ({
             role="heading"
             variant={isTabRoot ? 'display' : 'heading'}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}
           </BilingualText>

@@ -5,6 +5,7 @@ import { useLanguage } from '../../context/LanguageContext';
 import { useServices } from '../../context/ServicesContext';
 import { useStyles } from '../../hooks/useStyles';
 import { SELECTION_TRANSITION } from '../../theme/motion';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { BilingualText } from './BilingualText';
 import { DirectionView } from './DirectionView';
 import { Icon } from './Icon';
@@ -87,6 +88,7 @@ const Segment = ({ option, isSelected, isIconOnly, onPress }) => {
           weight={isSelected ? 'semibold' : 'medium'}
           color={color}
           align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.label}
         >
           {option.label}

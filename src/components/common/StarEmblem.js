@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -9,17 +10,29 @@ import { Star } from './Star';
 
 const STAR_SIZE = 136;
 const LATTICE_SIZE = 280;
+const MAX_HEIGHT = 240;
+const MAX_LATTICE_RADIUS_PERCENT = 48;
 
 /** The illustration of an empty state. Without `icon`, it is the logo on a solid star. */
 export const StarEmblem = ({ icon, tint = 'primary' }) => {
   const { colors, tints } = useTheme();
   const { foreground, background } = tints[tint];
   const starColor = icon ? background : foreground;
+  const [height, setHeight] = useState(MAX_HEIGHT);
+  const radiusPercent = (MAX_LATTICE_RADIUS_PERCENT * height) / MAX_HEIGHT;
 
   return (
-    <View aria-hidden style={styles.emblem}>
+    <View
+      aria-hidden
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={styles.emblem}
+    >
       <View style={styles.lattice}>
-        <Lattice color={foreground} opacity={0.34} radius="48%" />
+        <Lattice
+          color={foreground}
+          opacity={0.34}
+          radius={`${radiusPercent}%`}
+        />
       </View>
       <View style={styles.star}>
         <Svg width={STAR_SIZE} height={STAR_SIZE} viewBox="-68 -68 136 136">
@@ -47,7 +60,7 @@ export const StarEmblem = ({ icon, tint = 'primary' }) => {
 };
 
 const styles = StyleSheet.create({
-  // The emblem shrinks on short screens, where the lattice overflows behind its neighbours.
+  // The emblem shrinks on short screens, and the lattice fades out within its height.
   emblem: {
     flexGrow: 1,
     alignItems: 'center',
@@ -55,7 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: LATTICE_SIZE,
     minHeight: STAR_SIZE + 16,
-    maxHeight: 240,
+    maxHeight: MAX_HEIGHT,
     pointerEvents: 'none',
   },
   lattice: { position: 'absolute', width: LATTICE_SIZE, height: LATTICE_SIZE },

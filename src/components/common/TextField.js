@@ -65,7 +65,7 @@ export const TextField = ({
   );
 };
 
-const buildStyles = ({ colors, spacing, radii, isUrdu }) =>
+const buildStyles = ({ colors, spacing, radii, isUrdu, isLargeText }) =>
   StyleSheet.create({
     field: { gap: isUrdu ? spacing.xs : spacing.sm },
     box: {
@@ -78,7 +78,7 @@ const buildStyles = ({ colors, spacing, radii, isUrdu }) =>
     // Like a list title, one line stays at the UI's start edge in either script.
     singleLineInput: {
       flex: 1,
-      minHeight: 52,
+      minHeight: isLargeText ? 64 : 52,
       textAlign: isUrdu ? 'right' : 'left',
     },
     multilineInput: { minHeight: 132, paddingVertical: spacing.md },

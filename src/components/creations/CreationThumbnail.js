@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
 import { useStyles } from '../../hooks/useStyles';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { formatDuration } from '../../utils/formatDuration';
 import { BilingualText } from '../common/BilingualText';
 import { DirectionView } from '../common/DirectionView';
@@ -53,7 +54,12 @@ const StatusThumbnail = ({ status, isCompact }) => {
         <ProgressRing size={28} strokeWidth={3} />
       )}
       {!isCompact && (
-        <BilingualText variant="caption" tint={tint} align="center">
+        <BilingualText
+          variant="caption"
+          tint={tint}
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {t(`statuses.${status}`)}
         </BilingualText>
       )}
@@ -74,6 +80,7 @@ const DurationBadge = ({ seconds }) => {
           color="onMedia"
           isTabular
           isLtr
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {formatDuration(Math.round(seconds))}
         </BilingualText>

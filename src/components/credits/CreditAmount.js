@@ -28,14 +28,14 @@ export const CreditAmount = ({ amount, caption, isOnHero = false }) => {
   );
 };
 
-const buildStyles = ({ isUrdu }) =>
+const buildStyles = ({ isUrdu, fontScale }) =>
   StyleSheet.create({
     row: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       // React Native's text baseline ignores padding, which Nastaliq has.
       alignItems: isUrdu ? 'center' : 'baseline',
-      columnGap: 6,
+      columnGap: 6 * fontScale,
     },
     caption: { flexShrink: 1 },
   });

@@ -72,6 +72,7 @@ export const CreationDetail = ({ creation }) => {
           />
         )
       }
+      hasTallFooter
       footer={
         <>
           <Button

@@ -98,7 +98,8 @@ const buildStyles = ({ spacing, isUrdu, isLargeText }) =>
     list: { marginHorizontal: -spacing.lg },
     listContent: {
       gap: spacing.sm,
-      paddingVertical: spacing.sm,
+      paddingTop: isUrdu ? spacing.xs : spacing.sm,
+      paddingBottom: spacing.sm,
       paddingHorizontal: spacing.lg,
     },
     card: { width: isLargeText ? 220 : 140, padding: 0, overflow: 'hidden' },

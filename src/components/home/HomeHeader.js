@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useStyles } from '../../hooks/useStyles';
 import { getDayPeriod } from '../../i18n/createFormatters';
-import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { BilingualText } from '../common/BilingualText';
 import { IconButton } from '../common/IconButton';
 
@@ -24,19 +23,10 @@ export const HomeHeader = () => {
   return (
     <View style={styles.header}>
       <View style={styles.texts}>
-        <BilingualText
-          variant="small"
-          color="textMuted"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
+        <BilingualText variant="small" color="textMuted">
           {t(`greetings.${dayPeriod}`)}
         </BilingualText>
-        <BilingualText
-          variant="title"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {t('title')}
-        </BilingualText>
+        <BilingualText variant="title">{t('title')}</BilingualText>
       </View>
       <IconButton
         icon={Settings}

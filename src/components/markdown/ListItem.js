@@ -59,7 +59,7 @@ const ListMarker = ({ token, itemNumber }) => {
   );
 };
 
-const buildStyles = ({ colors, radii, spacing }) =>
+const buildStyles = ({ colors, radii, spacing, fontScale }) =>
   StyleSheet.create({
     item: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
     marker: { justifyContent: 'center' },
@@ -72,7 +72,8 @@ const buildStyles = ({ colors, radii, spacing }) =>
       backgroundColor: colors.primary,
     },
     number: {
-      minWidth: 24,
+      minWidth:
+        TEXT_VARIANTS.caption.latin.lineHeight * fontScale + 2 * spacing.xs,
       padding: spacing.xs,
       borderRadius: radii.pill,
       backgroundColor: colors.primarySoft,

@@ -24,6 +24,10 @@ export const VideoPlayer = ({ creation }) => {
   const [isPaused, setIsPaused] = useState(true);
   const [positionSeconds, setPositionSeconds] = useState(0);
 
+  const aspectRatio = getFrameAspectRatio(creation);
+  // A landscape video has the frame's shape, where `contain` leaves a 1 px black edge.
+  const resizeMode = aspectRatio > 1 ? 'cover' : 'contain';
+
   useScreenExit(() => setIsPaused(true));
 
   const seekTo = seconds => {
@@ -46,14 +50,12 @@ export const VideoPlayer = ({ creation }) => {
   }
   return (
     <Card style={styles.card}>
-      <View
-        style={[styles.frame, { aspectRatio: getFrameAspectRatio(creation) }]}
-      >
+      <View style={[styles.frame, { aspectRatio }]}>
         {uri && (
           <VideoView
             ref={videoRef}
             uri={uri}
-            resizeMode="contain"
+            resizeMode={resizeMode}
             isPaused={isPaused}
             onProgress={progress =>
               setPositionSeconds(progress.positionSeconds)
@@ -66,7 +68,7 @@ export const VideoPlayer = ({ creation }) => {
         {isPaused && positionSeconds === 0 && (
           <CachedImage
             url={creation.thumbUrl}
-            resizeMode="contain"
+            resizeMode={resizeMode}
             accessibilityLabel={creation.prompt}
             style={styles.layer}
           />

@@ -28,25 +28,31 @@ export const PlanCard = ({ plan, price, status, isSelected, onPress }) => {
       {isSelected && <HeroBackground />}
       <View style={styles.header}>
         <RadioMark isSelected={isSelected} color="onHero" />
-        <BilingualText variant="heading" color={textColor} style={styles.name}>
-          {t(`names.${plan.id}`)}
-        </BilingualText>
-        {status && (
-          <Badge label={status} tint={isSelected ? 'hero' : 'neutral'} />
-        )}
-        {!status && price && (
-          <View style={styles.price}>
-            <BilingualText variant="label" color={textColor}>
-              {price}
-            </BilingualText>
-            <BilingualText
-              variant="caption"
-              color={isSelected ? 'onHeroMuted' : 'textMuted'}
-            >
-              {t('perMonth')}
-            </BilingualText>
-          </View>
-        )}
+        <View style={styles.summary}>
+          <BilingualText
+            variant="heading"
+            color={textColor}
+            style={styles.name}
+          >
+            {t(`names.${plan.id}`)}
+          </BilingualText>
+          {status && (
+            <Badge label={status} tint={isSelected ? 'hero' : 'neutral'} />
+          )}
+          {!status && price && (
+            <View style={styles.price}>
+              <BilingualText variant="label" color={textColor}>
+                {price}
+              </BilingualText>
+              <BilingualText
+                variant="caption"
+                color={isSelected ? 'onHeroMuted' : 'textMuted'}
+              >
+                {t('perMonth')}
+              </BilingualText>
+            </View>
+          )}
+        </View>
       </View>
       <View style={styles.details}>
         {isSelected ? (
@@ -106,7 +112,9 @@ const buildStyles = ({ spacing, radii, isUrdu }) =>
       borderWidth: 0,
       overflow: 'hidden',
     },
-    header: {
+    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    summary: {
+      flex: 1,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',

@@ -48,6 +48,7 @@ export const StudioLayout = ({
       title={t(`${kind}.title`)}
       headerActions={<CreditPill />}
       footer={footer}
+      hasTallFooter
       contentStyle={phase === 'editing' ? styles.form : styles.results}
     >
       {phase === 'editing' && (

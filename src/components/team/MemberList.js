@@ -10,13 +10,11 @@ import {
 import { useNotices } from '../../context/NoticeContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isolateLtr } from '../../utils/script';
-import { Avatar } from '../common/Avatar';
-import { Badge } from '../common/Badge';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { IconButton } from '../common/IconButton';
 import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
+import { MemberRow } from './MemberRow';
 
 const AVATAR_TINTS = ['chat', 'voice', 'image', 'documents', 'video'];
 
@@ -41,21 +39,14 @@ export const MemberList = ({ team, usedSeatCount }) => {
     >
       <ListGroup>
         {team.members.map((member, memberIndex) => (
-          <ListRow
+          <MemberRow
             key={member.userId}
-            leading={
-              <Avatar
-                email={member.email}
-                tint={AVATAR_TINTS[memberIndex % AVATAR_TINTS.length]}
-              />
-            }
-            title={member.email}
-            titleLineCount={1}
+            email={member.email}
+            tint={AVATAR_TINTS[memberIndex % AVATAR_TINTS.length]}
             subtitle={t('creditsUsed', { count: member.creditsUsed })}
+            badgeLabel={member.role === 'owner' && t('owner')}
             trailing={
-              member.role === 'owner' ? (
-                <Badge label={t('owner')} />
-              ) : (
+              member.role !== 'owner' && (
                 <IconButton
                   icon={UserMinus}
                   label={t('remove.label', { email: member.email })}
@@ -99,10 +90,9 @@ const PendingInviteRow = ({ invite }) => {
       .then(() => showToast(t('invite.revoked')), showErrorToast);
 
   return (
-    <ListRow
-      leading={<Avatar email={invite.email} tint="neutral" />}
-      title={invite.email}
-      titleLineCount={1}
+    <MemberRow
+      email={invite.email}
+      tint="neutral"
       subtitle={t('invite.pending', { date: formatDate(invite.expiresAt) })}
       trailing={
         <IconButton

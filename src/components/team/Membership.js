@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useRemoveMemberMutation } from '../../api/teamApi';
 import { useNotices } from '../../context/NoticeContext';
-import { Avatar } from '../common/Avatar';
-import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
 import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
+import { MemberRow } from './MemberRow';
 
 /** A member's read-only view. The server lists only their own row in `team.members`. */
 export const Membership = ({ team }) => {
@@ -35,18 +33,16 @@ export const Membership = ({ team }) => {
   return (
     <>
       <ListGroup>
-        <ListRow
-          leading={<Avatar email={team.ownerEmail} tint="chat" />}
-          title={team.ownerEmail}
-          titleLineCount={1}
+        <MemberRow
+          email={team.ownerEmail}
+          tint="chat"
           subtitle={t('teamOwner')}
         />
-        <ListRow
-          leading={<Avatar email={member.email} tint="voice" />}
-          title={member.email}
-          titleLineCount={1}
+        <MemberRow
+          email={member.email}
+          tint="voice"
           subtitle={t('creditsUsed', { count: member.creditsUsed })}
-          trailing={<Badge label={t('you')} />}
+          badgeLabel={t('you')}
         />
       </ListGroup>
       <Button

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useStyles } from '../../hooks/useStyles';
 import { formatDuration } from '../../utils/formatDuration';
+import { BarTextScope } from '../common/BarTextScope';
 import { BilingualText } from '../common/BilingualText';
 import { FieldError } from '../common/FieldError';
 import { IconButton } from '../common/IconButton';
@@ -28,7 +29,9 @@ export const DictationBar = ({ dictation }) => {
         onPress={dictation.cancelDictation}
       />
       <View style={styles.status}>
-        <DictationStatus {...session} />
+        <BarTextScope>
+          <DictationStatus {...session} />
+        </BarTextScope>
       </View>
       {session.error ? (
         <IconButton

@@ -108,6 +108,7 @@ export const CloneVoiceForm = ({ catalog, plan }) => {
       title={t('clone.title')}
       headerActions={<Badge label={usage} />}
       footer={footer}
+      hasTallFooter
     >
       <SampleRecorder sample={sample} limits={catalog.limits} />
       {!sample.isUsable && <PassageCard />}

@@ -173,16 +173,16 @@ const ReviewButtons = ({ sample }) => {
   );
 };
 
-const buildStyles = ({ radii, spacing, isUrdu }) =>
+const buildStyles = ({ radii, spacing, isUrdu, isLargeText }) =>
   StyleSheet.create({
     recorder: { gap: isUrdu ? spacing.sm : spacing.md },
     buttons: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
+      flexDirection: isLargeText ? 'column' : 'row',
+      flexWrap: isLargeText ? 'nowrap' : 'wrap',
       justifyContent: 'center',
       gap: spacing.sm,
     },
     wideButton: { paddingHorizontal: spacing.xl },
     growingButton: { flexGrow: 1 },
-    squareButton: { borderRadius: radii.card },
+    squareButton: { alignSelf: 'center', borderRadius: radii.card },
   });

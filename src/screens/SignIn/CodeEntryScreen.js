@@ -83,7 +83,7 @@ const CodeEntryScreen = ({ navigation, route }) => {
           <BilingualText color="textSecondary">
             {t('code.instruction', { length: CODE_LENGTH })}
           </BilingualText>
-          <View style={styles.row}>
+          <View style={styles.recipient}>
             <BilingualText weight="semibold" style={styles.shrinkingText}>
               {email}
             </BilingualText>
@@ -163,6 +163,12 @@ const buildStyles = ({ spacing, isUrdu }) =>
       paddingHorizontal: spacing.xxl,
     },
     texts: { gap: isUrdu ? 0 : spacing.sm },
+    recipient: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+    },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     shrinkingText: { flexShrink: 1 },
     field: { gap: spacing.sm },

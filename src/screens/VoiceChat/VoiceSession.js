@@ -6,6 +6,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BarTextScope } from '../../components/common/BarTextScope';
 import { BilingualText } from '../../components/common/BilingualText';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
@@ -75,7 +76,7 @@ export const VoiceSession = ({
   );
 
   const footer = (
-    <>
+    <BarTextScope>
       <TurnFailure failure={turn.failure} onRetry={turn.retryTurn} />
       <View style={styles.controls}>
         <CaptionedButton
@@ -97,7 +98,7 @@ export const VoiceSession = ({
           onPress={() => navigation.goBack()}
         />
       </View>
-    </>
+    </BarTextScope>
   );
 
   return (

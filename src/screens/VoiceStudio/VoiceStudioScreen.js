@@ -83,6 +83,7 @@ const SpeechForm = ({ catalog, plan }) => {
       title={t('studio.title')}
       headerActions={<CreditPill />}
       footer={footer}
+      hasTallFooter
       scrollViewRef={scrollViewRef}
     >
       <VoiceSection
