@@ -1,8 +1,8 @@
 //! The HTTP API of the Khayal assistant.
 //!
 //! `app` and `state` compose the modules. The infrastructure modules (`config`, `database`,
-//! `http`, `jobs`, `language`, `mail`, `media`, `providers` and `telemetry`) never import a
-//! feature.
+//! `http`, `jobs`, `language`, `mail`, `media`, `providers`, `request_queue` and `telemetry`)
+//! never import a feature.
 
 pub mod accounts;
 pub mod app;
@@ -29,6 +29,7 @@ mod property_testing;
 pub mod providers;
 pub mod rate_limits;
 pub mod reports;
+pub mod request_queue;
 pub mod settings;
 pub mod state;
 pub mod teams;

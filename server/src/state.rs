@@ -9,7 +9,7 @@ use tokio_util::{sync::CancellationToken, task::TaskTracker};
 use crate::{
     accounts::ReceiptVerifier, auth::Authenticator, chat::ActiveReplies,
     documents::DocumentRuntime, jobs::JobQueue, mail::Mailer, media::MediaStore,
-    providers::Providers, settings::Settings, voices::StockVoices,
+    providers::Providers, request_queue::RequestQueue, settings::Settings, voices::StockVoices,
 };
 
 #[derive(Clone)]
@@ -18,6 +18,7 @@ pub struct AppState(Arc<Services>);
 pub struct Services {
     pub settings: Settings,
     pub pool: PgPool,
+    pub request_queue: RequestQueue,
     pub providers: Providers,
     pub media: MediaStore,
     pub jobs: JobQueue,
@@ -38,6 +39,7 @@ impl AppState {
     pub fn new(settings: Settings, pool: PgPool) -> anyhow::Result<Self> {
         let providers = Providers::new(&settings.providers, &settings.transport_policy)?;
         Ok(Self(Arc::new(Services {
+            request_queue: RequestQueue::new(pool.clone()),
             media: MediaStore::new(&settings.media, &settings.transport_policy)?,
             jobs: JobQueue::default(),
             mailer: Mailer::new(&settings.mail, &settings.transport_policy)?,

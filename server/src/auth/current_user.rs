@@ -42,7 +42,7 @@ impl FromRequestParts<AppState> for CurrentUser {
         let claims: SessionClaims = find_bearer_token(&parts.headers)
             .and_then(|token| state.authenticator.token_key.verify_token(token))
             .ok_or_else(|| ApiError::new(ErrorCode::Unauthorized, "token is missing or invalid"))?;
-        let mut connection = state.pool.acquire().await?;
+        let mut connection = state.request_queue.acquire_connection().await?;
         let user = queries::find_session_user(&mut connection, claims.session_id)
             .await?
             .ok_or_else(|| ApiError::new(ErrorCode::Unauthorized, "session has ended"))?;
