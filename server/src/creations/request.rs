@@ -8,7 +8,7 @@ use super::model::{AudioParams, CreationOptions, ImageParams, VideoParams};
 use crate::{
     auth::CurrentUser,
     catalog::CATALOG,
-    http::{ApiError, ErrorCode, validate_not_blank},
+    http::{ApiError, ErrorCode, validate_not_blank, validate_text_length},
     state::AppState,
     voices,
 };
@@ -50,7 +50,7 @@ fn price_images(
     prompt: String,
     params: ImageParams,
 ) -> Result<PricedRequest, ApiError> {
-    validate_prompt_length(&prompt, CATALOG.limits.creation_prompt_characters)?;
+    validate_text_length("prompt", &prompt, CATALOG.limits.creation_prompt_characters)?;
     let max_count = CATALOG.limits.image_count;
     if !(1..=max_count).contains(&params.image_count) {
         let message = format!("imageCount must be from 1 to {max_count}");
@@ -78,7 +78,7 @@ fn price_video(
     prompt: String,
     params: VideoParams,
 ) -> Result<PricedRequest, ApiError> {
-    validate_prompt_length(&prompt, CATALOG.limits.creation_prompt_characters)?;
+    validate_text_length("prompt", &prompt, CATALOG.limits.creation_prompt_characters)?;
     let durations = &CATALOG.limits.video_durations_seconds;
     if !durations.contains(&params.duration_seconds) {
         return Err(ApiError::validation_failed(format!(
@@ -109,7 +109,7 @@ async fn price_audio(
     prompt: String,
     params: AudioParams,
 ) -> Result<PricedRequest, ApiError> {
-    validate_prompt_length(&prompt, CATALOG.limits.speech_characters)?;
+    validate_text_length("prompt", &prompt, CATALOG.limits.speech_characters)?;
     if !voices::has_speakable_text(&prompt) {
         return Err(ApiError::validation_failed("prompt has no words to speak"));
     }
@@ -123,16 +123,4 @@ async fn price_audio(
         }),
         prompt,
     })
-}
-
-fn validate_prompt_length(prompt: &str, max_characters: usize) -> Result<(), ApiError> {
-    if prompt.chars().count() > max_characters {
-        let message = format!("prompt exceeds {max_characters} characters");
-        return Err(ApiError::with_limit(
-            ErrorCode::ValidationFailed,
-            message,
-            max_characters as u64,
-        ));
-    }
-    Ok(())
 }

@@ -20,7 +20,7 @@ use crate::{
     accounts,
     auth::CurrentUser,
     catalog::CATALOG,
-    http::{ApiError, ErrorBody, ErrorCode, UploadForm},
+    http::{ApiError, ErrorBody, ErrorCode, UploadForm, validate_text_length},
     jobs::{self, JobKind},
     media::MediaFormat,
     media_files,
@@ -87,14 +87,7 @@ pub async fn upload_document(
 async fn read_upload(request: Request) -> Result<DocumentUpload, ApiError> {
     let form = UploadForm::read_request(request, CATALOG.limits.document_bytes).await?;
     let file_name = form.require_text("fileName")?.trim().to_owned();
-    if !(1..=MAX_FILE_NAME_CHARACTERS).contains(&file_name.chars().count()) {
-        let message = format!("fileName must have 1 to {MAX_FILE_NAME_CHARACTERS} characters");
-        return Err(ApiError::with_limit(
-            ErrorCode::ValidationFailed,
-            message,
-            MAX_FILE_NAME_CHARACTERS as u64,
-        ));
-    }
+    validate_text_length("fileName", &file_name, MAX_FILE_NAME_CHARACTERS)?;
     if form.file.is_empty() {
         return Err(ApiError::new(ErrorCode::EmptyFile, "file has 0 bytes"));
     }

@@ -75,6 +75,24 @@ pub fn validate_not_blank(text: &str) -> Result<(), ValidationError> {
     Ok(())
 }
 
+/// Requires 1 to `max_characters` code points. For a multipart field or a variable limit, which a
+/// `validator` attribute cannot cover.
+pub fn validate_text_length(
+    field_name: &str,
+    text: &str,
+    max_characters: usize,
+) -> Result<(), ApiError> {
+    if (1..=max_characters).contains(&text.chars().count()) {
+        return Ok(());
+    }
+    let message = format!("{field_name} must have 1 to {max_characters} characters");
+    Err(ApiError::with_limit(
+        ErrorCode::ValidationFailed,
+        message,
+        max_characters as u64,
+    ))
+}
+
 /// PostgreSQL cannot store U+0000, so every extractor rejects it.
 pub(super) fn build_nul_error(input_name: &str) -> ApiError {
     ApiError::validation_failed(format!("{input_name} must not contain U+0000"))

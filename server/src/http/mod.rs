@@ -9,7 +9,7 @@ mod pagination;
 mod upload;
 
 pub use error::{ApiError, ErrorBody, ErrorCode};
-pub use extractors::{ValidBody, ValidPath, ValidQuery, validate_not_blank};
+pub use extractors::{ValidBody, ValidPath, ValidQuery, validate_not_blank, validate_text_length};
 pub use listener::{ListenerSettings, TlsListener};
 pub use middleware::apply_middleware;
 pub use openapi::{add_error_responses, build_base_document};

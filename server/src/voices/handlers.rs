@@ -21,7 +21,7 @@ use crate::{
     auth::CurrentUser,
     catalog::CATALOG,
     credits::IdempotencyKey,
-    http::{ApiError, ErrorCode, Page, UploadForm, ValidBody, ValidPath, ValidQuery},
+    http::{ApiError, Page, UploadForm, ValidBody, ValidPath, ValidQuery, validate_text_length},
     jobs::JobKind,
     locale::Locale,
     state::AppState,
@@ -170,14 +170,6 @@ pub async fn delete_voice(
 
 fn parse_voice_name(input: &str) -> Result<&str, ApiError> {
     let name = input.trim();
-    let max_characters = CATALOG.limits.voice_name_characters;
-    if !(1..=max_characters).contains(&name.chars().count()) {
-        let message = format!("name must have 1 to {max_characters} characters");
-        return Err(ApiError::with_limit(
-            ErrorCode::ValidationFailed,
-            message,
-            max_characters as u64,
-        ));
-    }
+    validate_text_length("name", name, CATALOG.limits.voice_name_characters)?;
     Ok(name)
 }
