@@ -101,3 +101,12 @@ textarea {
 [style*='line-clamp'][style*='padding'] {
   clip-path: inset(0 0 0.8em);
 }
+
+/*
+ * On a phone, a screen below another keeps its layout. Without one, its rows
+ * measure zero and FlashList mounts every loaded item.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
