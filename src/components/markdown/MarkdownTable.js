@@ -14,7 +14,7 @@ import { renderInlineTokens } from './renderInlineTokens';
 
 const CELL_PADDING = 14;
 const CHARACTER_WIDTH = 8.5;
-const MIN_TEXT_WIDTH = 28;
+const MIN_TEXT_WIDTH = 40;
 const MAX_TEXT_WIDTH = 190;
 const TEXT_ALIGNMENTS = { center: 'center', right: 'end' };
 
