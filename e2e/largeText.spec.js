@@ -1,5 +1,6 @@
 import { expect, test } from './support/chat';
 import { getButton } from './support/locators';
+import { openSettingsRow } from './support/settings';
 
 test.use({ viewport: { width: 360, height: 640 } });
 
@@ -37,4 +38,20 @@ test("at 200% text, a creation's actions scroll with its content", async ({
   await expect(deleteButton).not.toBeInViewport();
   await deleteButton.scrollIntoViewIfNeeded();
   await expect(deleteButton).toBeInViewport();
+});
+
+test('at 200% text, a long sheet scrolls to its last button', async ({
+  page,
+  user,
+  openApp,
+  device,
+  t,
+}) => {
+  await openApp(user);
+  await device.updateControls({ fontScale: 2 });
+  await openSettingsRow(page, t, t('account:deletion.label'));
+
+  await getButton(page, t('account:deletion.cancel')).click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -4,7 +4,8 @@ import { MAX_FONT_SCALE } from './typography';
 const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 };
 const RADII = { tile: 12, field: 14, card: 16, hero: 20, sheet: 28, pill: 999 };
 const SIZES = { touchTarget: 44 };
-const LARGE_TEXT_MIN_FONT_SCALE = 1.3;
+// Below 1.3, which Android reports as the 32-bit float 1.29999995.
+const LARGE_TEXT_MIN_FONT_SCALE = 1.29;
 
 const SHADOWS = {
   light: {

@@ -41,7 +41,7 @@ export const ViewfinderFrame = ({ hint, children }) => {
   );
 };
 
-const buildStyles = ({ colors, radii, spacing, isLargeText }) =>
+const buildStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     frame: {
       flex: 1,
@@ -65,8 +65,8 @@ const buildStyles = ({ colors, radii, spacing, isLargeText }) =>
     hint: {
       justifyContent: 'center',
       minHeight: 36,
-      // A wider hint would cover the corner marks.
-      margin: isLargeText ? spacing.md : 0,
+      // Keeps a wide hint inside the corner marks.
+      margin: spacing.sm,
       paddingHorizontal: 14,
       borderRadius: radii.hero,
       backgroundColor: colors.mediaOverlay,

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
 import { FEATURE_ICONS } from '../../constants/features';
 import { useContextMenu } from '../../context/ContextMenuContext';
 import { useConversationActions } from '../../hooks/useConversationActions';
@@ -33,9 +35,13 @@ export const ChatHeaderActions = ({ conversation }) => {
           icon={EllipsisVertical}
           label={t('menu')}
           onPress={openMenu}
+          style={styles.menuButton}
         />
       )}
       <ConversationSheets {...sheets} onDelete={navigation.goBack} />
     </>
   );
 };
+
+// Mirrors the back button's distance from the screen edge.
+const styles = StyleSheet.create({ menuButton: { marginEnd: -10 } });

@@ -136,7 +136,7 @@ const buildStyles = ({ colors, spacing, radii, isUrdu, isLargeText }) =>
     large: {
       minHeight: 52,
       paddingVertical: spacing.sm,
-      paddingHorizontal: spacing.xl,
+      paddingHorizontal: spacing.lg,
       borderRadius: radii.card,
     },
     medium: {
@@ -147,6 +147,7 @@ const buildStyles = ({ colors, spacing, radii, isUrdu, isLargeText }) =>
     },
     small: {
       minHeight: isUrdu ? 40 : 36,
+      paddingVertical: 3,
       paddingHorizontal: 14,
       borderRadius: radii.pill,
     },

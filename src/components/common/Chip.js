@@ -37,6 +37,7 @@ const buildStyles = ({ colors, radii, isUrdu }) =>
     chip: {
       justifyContent: 'center',
       minHeight: isUrdu ? 40 : 36,
+      paddingVertical: 3,
       paddingHorizontal: 14,
       borderWidth: 1,
       borderColor: colors.border,

@@ -50,7 +50,7 @@ const buildStyles = ({ spacing, radii, isUrdu }) =>
       paddingHorizontal: 14,
       borderRadius: radii.field,
     },
-    content: { flex: 1, gap: spacing.xs },
+    content: { flex: 1, gap: spacing.sm },
     actions: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -38,6 +38,7 @@ const buildStyles = ({ colors, spacing }) =>
       justifyContent: 'center',
       gap: spacing.sm,
       minHeight: 40,
+      marginBottom: spacing.xs,
       backgroundColor: colors.warningSoft,
     },
   });

@@ -3,6 +3,8 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { I18nManager, StyleSheet } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated from 'react-native-reanimated';
+
 import { useLanguage } from '../../context/LanguageContext';
 import { useServices } from '../../context/ServicesContext';
 import { useStyles } from '../../hooks/useStyles';
@@ -31,18 +33,21 @@ export const SwipeToDelete = ({ onDelete, children }) => {
     onDelete();
   };
 
-  const renderAction = () => (
-    <Touchable
-      aria-hidden={!isOpen}
-      hasPressScale={false}
-      onPress={handlePress}
-      style={styles.action}
-    >
-      <Icon icon={Trash2} color="onDanger" />
-      <BilingualText variant="caption" weight="semibold" color="onDanger">
-        {t('delete')}
-      </BilingualText>
-    </Touchable>
+  // An opaque action would tint the rounded corners of a closed row.
+  const renderAction = progress => (
+    <Animated.View style={{ opacity: progress }}>
+      <Touchable
+        aria-hidden={!isOpen}
+        hasPressScale={false}
+        onPress={handlePress}
+        style={styles.action}
+      >
+        <Icon icon={Trash2} color="onDanger" />
+        <BilingualText variant="caption" weight="semibold" color="onDanger">
+          {t('delete')}
+        </BilingualText>
+      </Touchable>
+    </Animated.View>
   );
 
   return (
@@ -69,6 +74,7 @@ const buildStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     content: { backgroundColor: colors.surface },
     action: {
+      flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
       gap: 2,

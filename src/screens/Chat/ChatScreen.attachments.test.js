@@ -102,7 +102,7 @@ describe('a document', () => {
     await chooseAttachment(user, 'Add a document');
 
     expect(
-      await screen.findByLabelText('Ask about this document'),
+      await screen.findByLabelText('Ask about this file'),
     ).toHaveDisplayValue(DOCUMENT_QUESTION);
     expect(
       await screen.findByText('3 pages · 2 credits a question'),
