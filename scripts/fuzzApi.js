@@ -27,9 +27,11 @@ async function createFixtures({ createUser }) {
     params: { imageCount: 2 },
   });
   const reply = await user.sendMessage('Hello');
+  // An edit supersedes the reply of its turn, so it gets another conversation.
+  const { conversationId } = await user.sendMessage('Hello');
   const { items } = await user.request(
     'GET',
-    `/conversations/${reply.conversationId}/messages`,
+    `/conversations/${conversationId}/messages`,
   );
   return {
     TOKEN: user.token,
