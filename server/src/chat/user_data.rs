@@ -69,7 +69,6 @@ async fn list_all_conversations(pool: &PgPool, user_id: Uuid) -> sqlx::Result<Ve
         let rows = conversations::queries::list_conversations(
             &mut connection,
             user_id,
-            None,
             cursor,
             EXPORT_PAGE_SIZE,
         )

@@ -3,6 +3,8 @@ use sqlx::PgPool;
 
 use super::{TestChat, start_test_chat};
 
+const EXCEED_SCANNED_TURN_LIMIT: &str = "UPDATE conversations SET turn_count = 1001";
+
 async fn assert_result_count(chat: &TestChat, expected_count: usize, queries: &[&str]) {
     for query in queries {
         assert_eq!(
@@ -108,4 +110,28 @@ async fn does_not_find_superseded_message(pool: PgPool) {
     chat.edit_prompt(&original, "Three days in Skardu").await;
 
     assert_result_count(&chat, 0, &["hunza"]).await;
+}
+
+#[sqlx::test]
+async fn searches_index_beyond_scanned_turn_limit(pool: PgPool) {
+    let (server, chat) = start_test_chat(pool).await;
+    server.enqueue_reply("Visit Baltit Fort.");
+    chat.send_message("Three days in Hunza").await;
+    server.execute_sql(EXCEED_SCANNED_TURN_LIMIT).await;
+
+    assert_result_count(&chat, 1, &["baltit"]).await;
+    assert_result_count(&chat, 0, &["skardu"]).await;
+}
+
+#[sqlx::test]
+async fn does_not_find_hidden_message_beyond_scanned_turn_limit(pool: PgPool) {
+    let (server, chat) = start_test_chat(pool).await;
+    server.enqueue_reply("Visit Baltit Fort.");
+    chat.send_message("Three days in Hunza").await;
+    server.execute_sql(EXCEED_SCANNED_TURN_LIMIT).await;
+    server
+        .execute_sql("UPDATE messages SET hidden = true WHERE role = 'assistant'")
+        .await;
+
+    assert_result_count(&chat, 0, &["baltit"]).await;
 }
