@@ -78,8 +78,12 @@ fn parse_connect_options(
         .parse()
         .context("DATABASE_URL is invalid")?;
     let is_unix_socket = options.get_socket().is_some() || options.get_host().starts_with('/');
-    if is_unix_socket || transport_policy.allows_plaintext(options.get_host()) {
-        return Ok(options);
-    }
-    Ok(options.ssl_mode(PgSslMode::VerifyFull))
+    let allows_plaintext = is_unix_socket || transport_policy.allows_plaintext(options.get_host());
+    let ssl_mode = match options.get_ssl_mode() {
+        _ if !allows_plaintext => PgSslMode::VerifyFull,
+        // The default mode has the CPU cost of TLS and none of its guarantees.
+        PgSslMode::Prefer => PgSslMode::Disable,
+        configured_mode => configured_mode,
+    };
+    Ok(options.ssl_mode(ssl_mode))
 }
