@@ -1,4 +1,5 @@
 use std::io;
+use std::pin::Pin;
 use std::time::Duration;
 
 use bytes::Bytes;
@@ -6,9 +7,9 @@ use futures::StreamExt;
 use futures::stream::BoxStream;
 use reqwest::header::HeaderMap;
 use reqwest::{Response, StatusCode};
-use sse_stream::SseByteStream;
+use sse_stream::{Sse, SseByteStream};
 use tokio::sync::OwnedSemaphorePermit;
-use tokio::time::{Instant, timeout, timeout_at};
+use tokio::time::{Instant, Sleep, sleep, timeout};
 
 use super::ProviderError;
 use super::chat::Completion;
@@ -24,6 +25,8 @@ pub struct ChatStream {
     events: SseByteStream<BoxStream<'static, io::Result<Bytes>>>,
     reasoning_filter: ReasoningFilter,
     idle_timeout: Duration,
+    /// Postponing one timer costs less than registering a new one for each event.
+    idle_timer: Pin<Box<Sleep>>,
     text_byte_count: usize,
     is_finished: bool,
     _permit: OwnedSemaphorePermit,
@@ -39,6 +42,7 @@ impl ChatStream {
             events: SseByteStream::new(limit_body_size(response)),
             reasoning_filter: ReasoningFilter::default(),
             idle_timeout,
+            idle_timer: Box::pin(sleep(idle_timeout)),
             text_byte_count: 0,
             is_finished: false,
             _permit: permit,
@@ -70,11 +74,8 @@ impl ChatStream {
     /// Keep-alive comments do not extend the idle timeout.
     async fn read_event_data(&mut self) -> Result<String, ProviderError> {
         let deadline = Instant::now() + self.idle_timeout;
-        while let Some(event) = timeout_at(deadline, self.events.next())
-            .await
-            .map_err(|_| ProviderError::Timeout)?
-        {
-            let event = event.map_err(|error| ProviderError::InvalidResponse(error.to_string()))?;
+        self.idle_timer.as_mut().reset(deadline);
+        while let Some(event) = self.read_event().await? {
             match event.data {
                 Some(data) if data == "[DONE]" => break,
                 Some(data) if !data.is_empty() => return Ok(data),
@@ -83,6 +84,16 @@ impl ChatStream {
         }
         let reason = "stream ended without finish_reason".to_owned();
         Err(ProviderError::InvalidResponse(reason))
+    }
+
+    async fn read_event(&mut self) -> Result<Option<Sse>, ProviderError> {
+        tokio::select! {
+            biased;
+            event = self.events.next() => event
+                .transpose()
+                .map_err(|error| ProviderError::InvalidResponse(error.to_string())),
+            () = &mut self.idle_timer => Err(ProviderError::Timeout),
+        }
     }
 
     fn process_event(&mut self, data: String) -> Result<String, ProviderError> {

@@ -54,7 +54,17 @@ async fn generate_moderated_reply(
         }
         None => MessageStatus::Stopped,
     };
+    Box::pin(build_outcome(state, job, publisher, draft, status)).await
+}
 
+/// Checks the streamed text and stores its audio.
+async fn build_outcome(
+    state: &AppState,
+    job: &ReplyJob,
+    publisher: &ReplyPublisher,
+    draft: ReplyDraft,
+    status: MessageStatus,
+) -> anyhow::Result<ReplyOutcome> {
     let content = publisher.clone_content();
     if !content.text.is_empty() {
         state.providers.moderation.check_text(&content.text).await?;
@@ -83,23 +93,22 @@ async fn stream_content(
     draft: &mut ReplyDraft,
 ) -> anyhow::Result<()> {
     // The provider's body is first read after this join, so no text can precede the verdict.
-    let prompt_check = state.providers.moderation.check_text(&job.prompt.text);
-    let ((), stream) = try_join!(prompt_check.err_into(), request_reply(state, job, draft))?;
+    let prompt_check = Box::pin(state.providers.moderation.check_text(&job.prompt.text));
+    let request = Box::pin(request_reply(state, job, draft));
+    let ((), stream) = try_join!(prompt_check.err_into(), request)?;
 
     let Some(voice) = &job.prompt.voice else {
         return Ok(publish_text(stream, publisher, None).await?);
     };
     let (chunk_sender, chunks) = mpsc::unbounded();
-    try_join!(
-        publish_text(stream, publisher, Some(chunk_sender)),
-        draft.audio.speak_text(
-            state,
-            job.key.user_id,
-            &voice.speaking_voice,
-            chunks,
-            publisher
-        ),
-    )?;
+    let speech = Box::pin(draft.audio.speak_text(
+        state,
+        job.key.user_id,
+        &voice.speaking_voice,
+        chunks,
+        publisher,
+    ));
+    try_join!(publish_text(stream, publisher, Some(chunk_sender)), speech)?;
     Ok(())
 }
 

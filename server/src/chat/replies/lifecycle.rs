@@ -33,7 +33,7 @@ pub(super) async fn run_reply(state: AppState, job: ReplyJob, publisher: ReplyPu
             ReplyOutcome::without_content(MessageStatus::Failed, Some(ReplyErrorCode::Interrupted))
         }
     };
-    if let Err(error) = finish_reply(&state, &job, publisher, outcome).await {
+    if let Err(error) = Box::pin(finish_reply(&state, &job, publisher, outcome)).await {
         tracing::error!(error = format!("{error:#}"), "cannot finish reply");
     }
 }
@@ -64,7 +64,7 @@ async fn send_heartbeats(pool: &PgPool, publisher: &ReplyPublisher) {
             )
             .await
         };
-        match heartbeat.await {
+        match Box::pin(heartbeat).await {
             Ok(Some(flags)) if flags.is_stop_requested => publisher.stop.cancel(),
             Ok(Some(_)) => {}
             Ok(None) => return,

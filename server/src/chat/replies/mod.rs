@@ -3,6 +3,9 @@
 //! `handlers` build a [`ReplyRequest`]. `admission` charges it and spawns `lifecycle`, which runs
 //! `generation` and stores the outcome. `stream` sends the progress to any number of clients,
 //! none of which affects the reply.
+//!
+//! A future is as large as its largest step. The brief steps of a reply are boxed, so that their
+//! memory is not held while its text streams.
 
 mod active;
 mod admission;
@@ -17,6 +20,7 @@ mod reply_language;
 mod speech;
 mod stream;
 mod system_prompt;
+mod tick;
 mod voice_turns;
 
 use utoipa_axum::router::OpenApiRouter;

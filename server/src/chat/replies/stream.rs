@@ -14,6 +14,7 @@ use super::{
     ReplyContent,
     events::{ContentCursor, EndEvent, ReplyEvent, StartEvent},
     speech::SEGMENT_RETENTION,
+    tick::wait_for_next_tick,
 };
 use crate::{
     chat::messages::{MessageRole, MessageStatus, get_reply_with_prompt, queries::find_message},
@@ -23,7 +24,6 @@ use crate::{
 };
 
 const KEEP_ALIVE_INTERVAL: Duration = Duration::from_secs(10);
-const DELTA_INTERVAL: Duration = Duration::from_millis(50);
 const ROW_POLL_INTERVAL: Duration = Duration::from_millis(500);
 
 pub async fn resume_reply(
@@ -65,12 +65,12 @@ fn follow_reply(
                 for event in events {
                     yield event;
                 }
-                subscription.finished.run_until_cancelled(sleep(DELTA_INTERVAL)).await;
+                subscription.finished.run_until_cancelled(wait_for_next_tick()).await;
             }
         }
 
         loop {
-            let poll = poll_reply_row(&state.pool, user_id, reply_id, &mut cursor).await;
+            let poll = Box::pin(poll_reply_row(&state.pool, user_id, reply_id, &mut cursor)).await;
             let RowUpdate { events, is_streaming } = poll.unwrap_or_else(|error| {
                 tracing::warn!(%error, %reply_id, "cannot read reply row");
                 RowUpdate::default()
