@@ -10,6 +10,11 @@ use tracing_subscriber::{EnvFilter, filter::LevelFilter};
 #[global_allocator]
 static ALLOCATOR: tikv_jemallocator::Jemalloc = tikv_jemallocator::Jemalloc;
 
+/// Returns freed memory to the system after 1 s instead of 10 s.
+// SAFETY: jemalloc declares this symbol as a weak pointer to a NUL-terminated string.
+#[unsafe(export_name = "_rjem_malloc_conf")]
+static ALLOCATOR_OPTIONS: &[u8; 20] = b"dirty_decay_ms:1000\0";
+
 #[derive(Parser)]
 #[command(version, about, flatten_help = true)]
 enum Command {
