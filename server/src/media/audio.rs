@@ -91,7 +91,8 @@ pub async fn encode_speech(wav_segments: &[Bytes]) -> Result<EncodedSpeech, Medi
     let arguments = format!(
         "{inputs} -filter_complex concat=n={segment_count}:v=0:a=1,\
              aformat=sample_rates=24000:channel_layouts=mono,asplit[speech][waveform]
-         -map [speech] -map_metadata -1 -c:a aac -b:a 48k -movflags +faststart speech.m4a
+         -map [speech] -map_metadata -1 -c:a aac -aac_coder fast -b:a 48k
+             -movflags +faststart speech.m4a
          -map [waveform] -ar {WAVEFORM_SAMPLE_RATE} -f s16le -"
     );
     let output = directory.run_ffmpeg(&arguments).await?;
