@@ -11,7 +11,7 @@ use validator::{Validate, ValidationError};
 use super::{lock_account_exclusively, queries};
 use crate::{
     auth::{self, CurrentUser},
-    chat, creations, documents,
+    chat, creations, credits, documents,
     http::{ApiError, ValidBody},
     jobs::{self, Job, JobHandler, JobKind, WorkerOptions},
     media_files, prompts, rate_limits, reports,
@@ -46,7 +46,10 @@ pub async fn delete_account(
     ValidBody(_request): ValidBody<DeletionRequest>,
 ) -> Result<StatusCode, ApiError> {
     let mut transaction = state.pool.begin().await?;
+    queries::lock_account_deletions(&mut transaction).await?;
     let email = lock_account_exclusively(&mut transaction, user.id).await?;
+    // A member's renewal holds the balance and then needs the account row for its foreign key.
+    credits::lock_balance(&mut transaction, user.id).await?;
     queries::delete_account(&mut transaction, user.id).await?;
     auth::delete_code(&mut transaction, &email).await?;
     teams::delete_received_invites(&mut transaction, &email).await?;

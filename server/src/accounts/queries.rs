@@ -155,3 +155,12 @@ pub async fn delete_account(connection: &mut PgConnection, user_id: Uuid) -> sql
     .await?;
     Ok(())
 }
+
+/// Serializes deletions. Those of two owners who invited each other delete the same invites in
+/// opposite orders.
+pub async fn lock_account_deletions(connection: &mut PgConnection) -> sqlx::Result<()> {
+    sqlx::query!("SELECT pg_advisory_xact_lock(hashtext('account deletion'))")
+        .execute(connection)
+        .await?;
+    Ok(())
+}

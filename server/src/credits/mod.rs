@@ -12,5 +12,7 @@ mod receipts;
 pub use charges::{Charge, ChargeOutcome, ChargeReason, charge_credits, refund_charge};
 pub use idempotency::{IdempotencyKey, PaidRequest, find_repeated_request};
 pub use ledger::{LedgerEntry, list_ledger_entries, sum_team_usage};
-pub use periods::{Balance, create_balance, find_balance, get_credit_balance, get_plan};
+pub use periods::{
+    Balance, create_balance, find_balance, get_credit_balance, get_plan, lock_balance,
+};
 pub use receipts::{Receipt, Redemption, find_next_plan, redeem_receipt};

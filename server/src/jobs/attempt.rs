@@ -43,7 +43,7 @@ pub(super) async fn run_attempt(worker: &Worker<impl JobHandler>, job: &Job) -> 
             }
         },
         // Releasing the lease lets another replica resume the job without waiting for its expiry.
-        () = worker.state.shutdown.cancelled() => Duration::ZERO,
+        () = worker.state.shutdown.cancelled() => return Ok(queries::release_job(pool, job).await?),
         () = renew_lease_until_lost(pool, job) => return Ok(()),
         () = wait_for_deadline(job) => return Ok(()),
     };

@@ -92,6 +92,19 @@ pub(super) async fn claim_job(
     .await
 }
 
+/// Makes `job` claimable at once, without counting the interrupted attempt.
+pub(super) async fn release_job(pool: &PgPool, job: &Job) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE jobs SET claimable_at = now(), attempt_count = attempt_count - 1
+         WHERE id = $1 AND attempt_count = $2",
+        job.id,
+        job.attempt_count,
+    )
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
 /// Makes `job` claimable after `delay`. Returns false if `job` is no longer the latest attempt.
 pub(super) async fn postpone_next_claim(
     pool: &PgPool,
