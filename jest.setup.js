@@ -23,3 +23,11 @@ configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
 
 global.XMLHttpRequest = NodeXMLHttpRequest;
+
+// The test renderer has no native nodes, which the bottom sheet reports on each opening.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") {
+    printWarning(message, ...details);
+  }
+};

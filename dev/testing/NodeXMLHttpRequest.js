@@ -71,13 +71,17 @@ export class NodeXMLHttpRequest extends EventTarget {
     this.#finish('abort');
   }
 
-  async #transfer(body) {
+  async #transfer(requestBody) {
     const { method, url, headers } = this.#request;
     const { signal } = this.#abortController;
-    if (body instanceof FormData) {
+    let body = requestBody;
+    if (requestBody instanceof FormData) {
       // As on a phone, the transport sets the type with its multipart boundary.
-      headers.delete('Content-Type');
-      const { size } = await new Response(body).blob();
+      // It is encoded first, because aborting a fetch of FormData can throw in Node 24.
+      const encodedForm = new Response(requestBody);
+      headers.set('Content-Type', encodedForm.headers.get('Content-Type'));
+      body = await encodedForm.arrayBuffer();
+      const size = body.byteLength;
       const progress = { lengthComputable: true, loaded: size, total: size };
       emitEvent(this.upload, 'progress', progress);
     }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { CONVERSATIONS } from '../providers/content/conversations';
 import { findButton } from './queries';
 import { renderScreen } from './renderApp';
@@ -29,6 +29,11 @@ export async function renderStreamingChat() {
 export async function sendMessage(user, text, inputLabel = 'Message Khayal') {
   await user.paste(await screen.findByLabelText(inputLabel), text);
   await user.press(await findButton('Send'));
+}
+
+/** `user.press` holds for a real 130 ms, which a busy event loop stretches into a long press. */
+export async function openChatRow(text) {
+  await fireEvent.press(await screen.findByText(text));
 }
 
 export async function chooseMenuItem(user, text, itemName) {

@@ -64,6 +64,8 @@ export async function renderScreen(routeName, { params, ...options } = {}) {
 }
 
 async function launchApp(services) {
+  // Responses arrive over real sockets, so their updates cannot be wrapped in `act`.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
   await render(<App services={services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }

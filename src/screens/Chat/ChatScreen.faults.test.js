@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   chooseMenuItem,
+  openChatRow,
   QUESTION,
   renderAnsweredChat,
   renderStreamingChat,
@@ -103,11 +104,11 @@ describe('an unsent message', () => {
   });
 
   test('can be reached from the Chat list after a restart', async () => {
-    const { user, navigate, restartApp } = await renderUnsentMessage();
+    const { navigate, restartApp } = await renderUnsentMessage();
 
     await restartApp();
     await navigate('Chats');
-    await user.press(await screen.findByText(QUESTION));
+    await openChatRow(QUESTION);
 
     expect(await findButton('Retry')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CONVERSATIONS } from '../../../dev/providers/content/conversations';
-import { chooseMenuItem, sendMessage } from '../../../dev/testing/chatScreen';
+import { chooseMenuItem, openChatRow, sendMessage } from '../../../dev/testing/chatScreen';
 import { findButton } from '../../../dev/testing/queries';
 import { renderScreen } from '../../../dev/testing/renderApp';
 
@@ -50,7 +50,7 @@ test('lists the newest chat first, with a preview', async () => {
 
 test('moves a chat to the top after a new message', async () => {
   const { user } = await renderTwoChats();
-  await user.press(screen.getByText(OLDER_CHAT.title));
+  await openChatRow(OLDER_CHAT.title);
 
   await sendMessage(user, 'Thanks');
   await findButton('47 credits');
