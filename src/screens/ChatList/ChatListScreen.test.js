@@ -1,6 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CONVERSATIONS } from '../../../dev/providers/content/conversations';
-import { chooseMenuItem, openChatRow, sendMessage } from '../../../dev/testing/chatScreen';
+import {
+  chooseMenuItem,
+  openChatRow,
+  sendMessage,
+} from '../../../dev/testing/chatScreen';
 import { findButton } from '../../../dev/testing/queries';
 import { renderScreen } from '../../../dev/testing/renderApp';
 
