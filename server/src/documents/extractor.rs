@@ -92,6 +92,6 @@ impl Extractor {
             max_memory_bytes: MAX_MEMORY_BYTES,
             max_output_bytes: MAX_OUTPUT_BYTES,
         };
-        media::run_process(command, content, limits).await
+        media::run_process(command, async { content }, limits).await
     }
 }

@@ -7,6 +7,7 @@ use super::{
     ffmpeg::{INPUT_OPTIONS, WorkingDirectory},
 };
 
+const AAC_OPTIONS: &str = "-map_metadata -1 -c:a aac -aac_coder fast -b:a 48k -movflags +faststart";
 const WAVEFORM_BAR_COUNT: usize = 64;
 const WAVEFORM_SAMPLE_RATE: u32 = 8_000;
 
@@ -91,8 +92,7 @@ pub async fn encode_speech(wav_segments: &[Bytes]) -> Result<EncodedSpeech, Medi
     let arguments = format!(
         "{inputs} -filter_complex concat=n={segment_count}:v=0:a=1,\
              aformat=sample_rates=24000:channel_layouts=mono,asplit[speech][waveform]
-         -map [speech] -map_metadata -1 -c:a aac -aac_coder fast -b:a 48k
-             -movflags +faststart speech.m4a
+         -map [speech] {AAC_OPTIONS} speech.m4a
          -map [waveform] -ar {WAVEFORM_SAMPLE_RATE} -f s16le -"
     );
     let output = directory.run_ffmpeg(&arguments).await?;
@@ -105,6 +105,21 @@ pub async fn encode_speech(wav_segments: &[Bytes]) -> Result<EncodedSpeech, Medi
         duration_seconds: audio.duration_seconds(),
         waveform: calculate_waveform(&audio.samples),
     })
+}
+
+/// Encodes `pending_wav` as AAC. FFmpeg starts while the WAV is still being synthesized.
+pub async fn encode_pending_speech(
+    pending_wav: impl Future<Output = Bytes>,
+) -> Result<Bytes, MediaError> {
+    let directory = WorkingDirectory::new()?;
+    let arguments = format!(
+        "-protocol_whitelist pipe -threads 2 -f wav -ignore_length 1 -i pipe:0
+         -abort_on empty_output -ar 24000 -ac 1 {AAC_OPTIONS} speech.m4a"
+    );
+    directory
+        .run_ffmpeg_with_input(&arguments, pending_wav)
+        .await?;
+    Ok(directory.read_file("speech.m4a").await?)
 }
 
 fn calculate_waveform(samples: &[i16]) -> Vec<i16> {
@@ -148,6 +163,17 @@ mod tests {
         let decoded = decode_audio(&tone.encode_wav(), 16_000, 10).await.unwrap();
 
         assert!(decoded.samples == tone.samples);
+    }
+
+    #[tokio::test]
+    async fn encodes_whole_pending_wav_with_placeholder_length() {
+        let mut wav = build_tone(8_000.0, 22_050).encode_wav().to_vec();
+        wav[40..44].fill(0);
+
+        let m4a = encode_pending_speech(async { wav.into() }).await.unwrap();
+
+        let decoded = decode_audio(&m4a, 16_000, 10).await.unwrap();
+        assert!((decoded.duration_seconds() - 1.0).abs() < 0.05);
     }
 
     #[tokio::test]

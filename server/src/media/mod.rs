@@ -11,7 +11,7 @@ mod speech_detection;
 mod store;
 mod video;
 
-pub use audio::{EncodedSpeech, PcmAudio, decode_audio, encode_speech};
+pub use audio::{EncodedSpeech, PcmAudio, decode_audio, encode_pending_speech, encode_speech};
 pub use format::MediaFormat;
 pub use images::{ProcessedImage, normalize_photo, process_generated_image};
 pub use process::{ProcessError, ProcessLimits, run_process};

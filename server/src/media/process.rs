@@ -35,13 +35,13 @@ pub enum ProcessError {
     Io(#[from] io::Error),
 }
 
-/// Runs `command` with `input` on stdin and returns its stdout.
+/// Starts `command`, writes `input` to its stdin once that is ready, and returns its stdout.
 ///
 /// The child inherits only `PATH`, because the environment holds secrets. It is killed when it
 /// exceeds `limits` or when the future is dropped.
 pub async fn run_process(
     mut command: Command,
-    input: Bytes,
+    input: impl Future<Output = Bytes>,
     limits: ProcessLimits,
 ) -> Result<Vec<u8>, ProcessError> {
     command
@@ -72,7 +72,7 @@ fn apply_resource_limits(limits: ProcessLimits) -> io::Result<()> {
 
 async fn collect_output(
     mut child: Child,
-    input: Bytes,
+    input: impl Future<Output = Bytes>,
     max_output_bytes: u64,
 ) -> Result<Vec<u8>, ProcessError> {
     let ((), stdout, stderr) = tokio::try_join!(
@@ -90,8 +90,11 @@ async fn collect_output(
     Ok(stdout)
 }
 
-async fn write_stdin(mut stdin: ChildStdin, input: Bytes) -> Result<(), ProcessError> {
-    match stdin.write_all(&input).await {
+async fn write_stdin(
+    mut stdin: ChildStdin,
+    input: impl Future<Output = Bytes>,
+) -> Result<(), ProcessError> {
+    match stdin.write_all(&input.await).await {
         // The exit status tells why the child stopped reading.
         Err(error) if error.kind() == io::ErrorKind::BrokenPipe => Ok(()),
         result => Ok(result?),
@@ -129,14 +132,14 @@ mod tests {
     async fn run_script(script: &str, limits: ProcessLimits) -> Result<Vec<u8>, ProcessError> {
         let mut command = Command::new("sh");
         command.args(["-c", script]);
-        run_process(command, Bytes::new(), limits).await
+        run_process(command, async { Bytes::new() }, limits).await
     }
 
     #[tokio::test]
     async fn pipes_input_larger_than_pipe_buffer() {
         let input = Bytes::from(vec![7; 1 << 20]);
 
-        let output = run_process(Command::new("cat"), input.clone(), LIMITS).await;
+        let output = run_process(Command::new("cat"), async { input.clone() }, LIMITS).await;
 
         assert!(output.unwrap() == input);
     }

@@ -2,9 +2,10 @@
 
 use std::{pin::pin, time::Duration};
 
+use anyhow::anyhow;
 use async_stream::stream;
 use bytes::Bytes;
-use futures::{Stream, StreamExt};
+use futures::{FutureExt, Stream, StreamExt, TryFutureExt, channel::oneshot};
 use uuid::Uuid;
 
 use super::active::ReplyPublisher;
@@ -30,7 +31,7 @@ pub struct ReplyAudio {
 }
 
 struct AudioSegment {
-    wav_files: Vec<Bytes>,
+    wav: Bytes,
     file_name: String,
 }
 
@@ -57,11 +58,8 @@ impl ReplyAudio {
         let mut segments = pin!(segments);
         while let Some(result) = segments.next().await {
             match result {
-                Ok(AudioSegment {
-                    wav_files,
-                    file_name,
-                }) => {
-                    self.wav_files.extend(wav_files);
+                Ok(AudioSegment { wav, file_name }) => {
+                    self.wav_files.push(wav);
                     publisher
                         .content
                         .send_modify(|content| content.audio_segment_file_names.push(file_name));
@@ -144,22 +142,37 @@ async fn create_segment(
         .await
         .map_err(SegmentError::Moderation)?;
     let synthesis = async {
-        let wav_files = voices::synthesize_speech(state, voice, &sentence).await?;
-        let speech = media::encode_speech(&wav_files).await?;
+        let (wav, m4a) = synthesize_sentence(state, voice, &sentence).await?;
         let file_name = media_files::store_temporary_file(
             state,
             user_id,
             MediaFormat::M4a,
-            speech.m4a,
+            m4a,
             SEGMENT_RETENTION,
         )
         .await?;
-        Ok(AudioSegment {
-            wav_files,
-            file_name,
-        })
+        Ok(AudioSegment { wav, file_name })
     };
     synthesis.await.map_err(SegmentError::Synthesis)
+}
+
+/// Returns `sentence` as WAV and as M4A.
+async fn synthesize_sentence(
+    state: &AppState,
+    voice: &SpeakingVoice,
+    sentence: &str,
+) -> anyhow::Result<(Bytes, Bytes)> {
+    let (wav_sender, wav_receiver) = oneshot::channel();
+    let synthesis = async {
+        let wav_files = voices::synthesize_speech(state, voice, sentence).await?;
+        let [wav] = <[Bytes; 1]>::try_from(wav_files)
+            .map_err(|files| anyhow!("sentence has {} WAV files, expected 1", files.len()))?;
+        // The receiver is dropped only when the encoder has failed, which ends the join.
+        wav_sender.send(wav.clone()).ok();
+        Ok(wav)
+    };
+    let encoding = media::encode_pending_speech(wav_receiver.map(Result::unwrap_or_default));
+    tokio::try_join!(synthesis, encoding.err_into())
 }
 
 #[cfg(test)]
