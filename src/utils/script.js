@@ -32,11 +32,22 @@ export function containsUrdu(text) {
  * @param {Script} fallback The result when `text` has no words.
  * @returns {Script}
  */
-export function detectScript(text, fallback = 'latin') {
-  const words = text.replace(CODE_OR_URL, ' ').split(/\s+/);
-  const urduWordCount = words.filter(containsUrdu).length;
-  const latinWordCount = words.filter(word => LATIN_LETTER.test(word)).length;
+export function detectScript(text, fallback) {
+  return selectMajorityScript(countWords(text), fallback);
+}
 
+export function countWords(text) {
+  const words = text.replace(CODE_OR_URL, ' ').split(/\s+/);
+  return {
+    urduWordCount: words.filter(containsUrdu).length,
+    latinWordCount: words.filter(word => LATIN_LETTER.test(word)).length,
+  };
+}
+
+export function selectMajorityScript(
+  { urduWordCount, latinWordCount },
+  fallback = 'latin',
+) {
   if (urduWordCount + latinWordCount === 0) {
     return fallback;
   }

@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { SeededRandom } from '../../../bench/support/SeededRandom';
+import { generateMarkdown } from '../../../dev/testing/generateMarkdown';
 import { renderComponent } from '../../../dev/testing/renderComponent';
+import * as textRuns from '../common/textRuns';
 import { Markdown } from './Markdown';
 import * as inlineRenderer from './renderInlineTokens';
 
@@ -46,6 +49,70 @@ test.each([
 
   const renderedTexts = renderLine.mock.calls.map(([tokens]) => tokens[0].text);
   expect(renderedTexts).toEqual(['Open']);
+});
+
+test('renders only the last line of a code block on a delta', async () => {
+  const text = `~~~\n${'Finished\n'.repeat(20)}Op`;
+  await renderComponent(<Markdown text={text} isStreaming />);
+  const renderText = jest.spyOn(textRuns, 'renderTextRuns');
+
+  await screen.rerender(<Markdown text={`${text}en`} isStreaming />);
+
+  expect(renderText.mock.calls.map(([children]) => children)).toEqual([
+    'Code',
+    'Copy',
+    'Open',
+  ]);
+});
+
+/** Leaves out event handlers and the pulsing dot, which differ between two mounts. */
+const serializeScreen = () =>
+  JSON.stringify(
+    screen.toJSON(),
+    (key, value) => (value?.props?.role === 'progressbar' ? 'dot' : value),
+    1,
+  );
+
+async function streamText(text, deltaLength) {
+  await renderComponent(<Markdown text="" isStreaming />);
+  for (let length = 0; length < text.length; length += deltaLength) {
+    await screen.rerender(
+      <Markdown text={text.slice(0, length + deltaLength)} isStreaming />,
+    );
+  }
+}
+
+test.each([
+  ['widens a column', `| A |\n|---|\n${'| 1 |\n'.repeat(20)}| A wider cell |`],
+  [
+    'turns a list right-to-left',
+    `${'- Tea\n'.repeat(20)}${'- چائے\n'.repeat(20)}`,
+  ],
+  ['adds Urdu to code', `~~~\n${'total = 1\n'.repeat(20)}# سلام`],
+  ['underlines a quote', `${'> Title\n'.repeat(20)}> ===`],
+])('updates the earlier lines when a later one %s', async (_, text) => {
+  await streamText(text, 5);
+  const streamedScreen = serializeScreen();
+
+  await screen.rerender(<Markdown key="whole" text={text} isStreaming />);
+
+  expect(streamedScreen).toBe(serializeScreen());
+});
+
+test.each([
+  ['a heading of several lines', 'One\nTwo\nThree\n---\nEnd'],
+  ...[1, 2, 3, 4, 5].map(seed => [
+    `the reply of seed ${seed}`,
+    generateMarkdown(new SeededRandom(seed)),
+  ]),
+])('renders %s the same after streaming as at once', async (_, text) => {
+  await streamText(text, 20);
+  await screen.rerender(<Markdown text={text} />);
+  const streamedScreen = serializeScreen();
+
+  await screen.rerender(<Markdown key="whole" text={text} />);
+
+  expect(streamedScreen).toBe(serializeScreen());
 });
 
 test.each([

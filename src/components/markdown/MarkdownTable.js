@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
@@ -10,6 +11,7 @@ import { detectScript } from '../../utils/script';
 import { BilingualText } from '../common/BilingualText';
 import { BlockFrame } from './BlockFrame';
 import { buildPropsComparator } from './buildPropsComparator';
+import { renderInChunks } from './renderInChunks';
 import { renderInlineTokens } from './renderInlineTokens';
 
 const CELL_PADDING = 14;
@@ -30,20 +32,26 @@ export const MarkdownTable = ({ token }) => {
   );
   const width = columnWidths.reduce((sum, columnWidth) => sum + columnWidth);
 
+  const renderRow = (cells, rowIndex) => (
+    <TableRow key={rowIndex} cells={cells} columnWidths={columnWidths} />
+  );
+
   return (
     <BlockFrame>
       <View role="table" style={[styles.table, { width }]}>
-        {rows.map((cells, rowIndex) => (
-          <TableRow key={rowIndex} cells={cells} columnWidths={columnWidths} />
-        ))}
+        {renderInChunks(rows, renderRow, columnWidths)}
       </View>
     </BlockFrame>
   );
 };
 
+const measureCellLength = weakMapMemoize(
+  cell => formatInlineTokens(cell.tokens).length,
+);
+
 /** React Native has no table layout, so all cells of a column get one width from its longest text. */
 function estimateColumnWidth(cells, fontScale) {
-  const lengths = cells.map(cell => formatInlineTokens(cell.tokens).length);
+  const lengths = cells.map(cell => measureCellLength(cell));
   const textWidth = Math.max(
     Math.max(...lengths) * CHARACTER_WIDTH,
     MIN_TEXT_WIDTH,

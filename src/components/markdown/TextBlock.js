@@ -5,6 +5,7 @@ import { detectScript } from '../../utils/script';
 import { BilingualText } from '../common/BilingualText';
 import { Paragraph } from '../common/Paragraph';
 import { buildPropsComparator } from './buildPropsComparator';
+import { renderInChunks } from './renderInChunks';
 import { renderInlineTokens } from './renderInlineTokens';
 import { StreamingDot } from './StreamingDot';
 
@@ -18,7 +19,7 @@ export const TextBlock = ({ token, script, isStreaming, isTopLevel }) => {
     token.tokens ?? [{ ...token, text: token.text.trim() }],
   );
 
-  return lines.map((tokens, index) => (
+  const renderLine = (tokens, index) => (
     <TextLine
       key={index}
       tokens={tokens}
@@ -27,7 +28,9 @@ export const TextBlock = ({ token, script, isStreaming, isTopLevel }) => {
       isStreaming={isStreaming && index === lines.length - 1}
       isTopLevel={isTopLevel}
     />
-  ));
+  );
+
+  return renderInChunks(lines, renderLine, [script, token.depth]);
 };
 
 const TextLine = memo(

@@ -1,7 +1,7 @@
-import { detectScript } from '../script';
-import { lexMarkdown } from './lexer';
+import { detectScript, selectMajorityScript } from '../script';
+import { lexMarkdown, normalizeMarkdown } from './lexer';
 import { splitParagraph } from './lines';
-import { getProseText } from './plainText';
+import { countProseWords, getProseText } from './plainText';
 
 /**
  * @typedef {object} Block
@@ -15,16 +15,21 @@ import { getProseText } from './plainText';
  * @property {boolean} [hasNextLine] No blank line follows this paragraph line.
  */
 
+/** @returns {Block[]} */
+export function lexBlocks(text) {
+  return buildBlocks(lexMarkdown(normalizeMarkdown(text)));
+}
+
 /**
- * Splits `source` into blocks. `previousBlock` is the block before `source`,
+ * Converts marked's block `tokens`. `previousBlock` is the block before them,
  * whose list or paragraph the first block may continue.
  * @returns {Block[]}
  */
-export function lexBlocks(source, previousBlock) {
+export function buildBlocks(tokens, previousBlock) {
   const blocks = [];
   const getLastBlock = () => blocks.at(-1) ?? previousBlock;
 
-  for (const token of lexMarkdown(source)) {
+  for (const token of tokens) {
     if (token.type === 'list') {
       token.items.forEach(item =>
         blocks.push(buildListItemBlock(item, token, getLastBlock())),
@@ -32,25 +37,26 @@ export function lexBlocks(source, previousBlock) {
     } else if (token.type === 'paragraph') {
       blocks.push(...buildLineBlocks(token, getLastBlock()));
     } else if (token.type !== 'space') {
-      blocks.push({ token, script: detectBlockScript(token, getLastBlock()) });
+      const script = selectMajorityScript(
+        countProseWords(token),
+        getLastBlock()?.script,
+      );
+      blocks.push({ token, script });
     }
   }
   return blocks;
 }
 
-/**
- * Returns the script that sets the direction of each block. All items of a list
- * share the script of its last item, which is `trailingListScript` for a list
- * that continues after `blocks`.
- */
-export function resolveBlockScripts(blocks, trailingListScript) {
-  const scripts = [];
-  let listScript = trailingListScript;
-  for (let index = blocks.length - 1; index >= 0; index -= 1) {
-    scripts[index] = listScript ?? blocks[index].script;
-    listScript = blocks[index].continuesList ? scripts[index] : undefined;
+/** Gives all items of a list the script of its last item. */
+export function resolveListScripts(blocks) {
+  const resolvedBlocks = blocks.slice();
+  for (let index = blocks.length - 1; index > 0; index -= 1) {
+    const { continuesList, script } = resolvedBlocks[index];
+    if (continuesList && blocks[index - 1].script !== script) {
+      resolvedBlocks[index - 1] = { ...blocks[index - 1], script };
+    }
   }
-  return scripts;
+  return resolvedBlocks;
 }
 
 function detectBlockScript(token, previousBlock) {

@@ -1,49 +1,61 @@
-import { lexBlocks } from './blocks';
-import { normalizeMarkdown } from './lexer';
-
-const UNFINISHED_LINK = /\[([^\]\n]*)\]\([^)\n]*$/;
-const TRAILING_MARKERS = /[\s*]+$/;
+import { EMPTY_HEAD, extendHead, prependHead } from './blockHead';
+import { buildBlocks } from './blocks';
+import { lexMarkdown, normalizeMarkdown } from './lexer';
+import { closeOpenMarkup } from './openMarkup';
 
 /**
- * Returns `parseText(text, isStreaming)`, which gives `{ finishedBlocks, openBlocks }`.
- * While `text` only grows, it lexes just the text after the finished blocks, and
- * `finishedBlocks` keeps its identity until another block is finished.
+ * Returns `parseText(text)`, which gives the blocks of a streaming reply. While
+ * `text` only grows, it lexes neither the finished blocks nor the head of the
+ * open block again, and their tokens keep their identity.
  */
 export function createIncrementalParser() {
   let finishedBlocks = [];
   let finishedLength = 0;
+  let head = EMPTY_HEAD;
   let completeLines = '';
+
+  const lexTail = (text, rewriteSource = source => source) => {
+    const tail = text.slice(finishedLength + head.source.length);
+    const source = rewriteSource(head.opening + normalizeMarkdown(tail));
+    const tailTokens = lexMarkdown(source);
+    const tokens = prependHead(head, tailTokens);
+    if (!tokens) {
+      head = EMPTY_HEAD;
+      return lexTail(text, rewriteSource);
+    }
+    const blocks = buildBlocks(tokens, finishedBlocks.at(-1));
+    return { source, tailTokens, blocks };
+  };
 
   // A block is finished once a complete line starts another. An incomplete line
   // proves nothing: `#` is a heading, but `#1` continues the paragraph.
-  const finishBlocks = () => {
-    const source = normalizeMarkdown(completeLines.slice(finishedLength));
-    const blocks = lexBlocks(source, finishedBlocks.at(-1));
+  const finishLines = () => {
+    const { source, tailTokens, blocks } = lexTail(completeLines);
     const lastBlockOffset =
-      blocks.length > 1 && findLineOffset(source, blocks.at(-1));
+      blocks.length > 0 && findLineOffset(source, blocks.at(-1));
     if (lastBlockOffset) {
-      finishedBlocks = [...finishedBlocks, ...blocks.slice(0, -1)];
-      finishedLength += lastBlockOffset;
+      finishedBlocks = finishedBlocks.concat(blocks.slice(0, -1));
+      finishedLength +=
+        head.source.length + lastBlockOffset - head.opening.length;
+      head = EMPTY_HEAD;
+    } else if (blocks.length === 1) {
+      head = extendHead(head, tailTokens[0], source);
     }
   };
 
-  return function parseText(text, isStreaming) {
+  return function parseText(text) {
     if (!text.startsWith(completeLines)) {
       finishedBlocks = [];
       finishedLength = 0;
+      head = EMPTY_HEAD;
       completeLines = '';
     }
     const completeLength = text.lastIndexOf('\n') + 1;
     if (completeLength > completeLines.length) {
       completeLines = text.slice(0, completeLength);
-      finishBlocks();
+      finishLines();
     }
-    const openText = normalizeMarkdown(text.slice(finishedLength));
-    const openBlocks = lexBlocks(
-      isStreaming ? closeOpenMarkup(openText) : openText,
-      finishedBlocks.at(-1),
-    );
-    return { finishedBlocks, openBlocks };
+    return finishedBlocks.concat(lexTail(text, closeOpenMarkup).blocks);
   };
 }
 
@@ -51,21 +63,4 @@ export function createIncrementalParser() {
 function findLineOffset(source, lastBlock) {
   const blockOffset = source.lastIndexOf(lastBlock.token.raw.trim());
   return blockOffset > 0 ? source.lastIndexOf('\n', blockOffset) + 1 : 0;
-}
-
-/** Keeps the syntax of half-written bold text and links from flashing on screen. */
-function closeOpenMarkup(text) {
-  if (isUnpaired(text, '```')) {
-    return text;
-  }
-  const visibleText = text
-    .replace(UNFINISHED_LINK, '$1')
-    .replace(TRAILING_MARKERS, '');
-  const lastLine = visibleText.slice(visibleText.lastIndexOf('\n') + 1);
-  return isUnpaired(lastLine, '**') ? `${visibleText}**` : visibleText;
-}
-
-function isUnpaired(text, delimiter) {
-  const delimiterCount = text.split(delimiter).length - 1;
-  return delimiterCount % 2 === 1;
 }

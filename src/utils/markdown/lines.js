@@ -19,15 +19,14 @@ export function getSource(tokens) {
   return tokens.map(({ raw }) => raw).join('');
 }
 
-/**
- * Returns one paragraph token per line of `paragraph`, or just `paragraph` if
- * lexing its lines separately could give other tokens.
- */
+/** Returns false if lexing the lines of `paragraph` separately could give other tokens. */
+export function canSplitParagraph({ raw, tokens }) {
+  return !AMBIGUOUS_LINE_START.test(raw) && !tokens.some(canOpenMarkup);
+}
+
+/** Returns one paragraph token per line, or just `paragraph` if it cannot be split. */
 export function splitParagraph(paragraph) {
-  if (
-    AMBIGUOUS_LINE_START.test(paragraph.raw) ||
-    paragraph.tokens.some(canOpenMarkup)
-  ) {
+  if (!canSplitParagraph(paragraph)) {
     return [paragraph];
   }
   return splitLines(paragraph.tokens).map(tokens => {

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { countWords } from '../script';
 import { decodeEntities } from './entities';
 import { lexMarkdown, normalizeMarkdown } from './lexer';
 
@@ -13,6 +15,21 @@ export function getProseText(tokens) {
     })
     .join(' ');
 }
+
+/** Memoized, so that a delta counts only the new words of a table or a quote. */
+export const countProseWords = weakMapMemoize(token => {
+  const children = getChildTokens(token);
+  if (!children) {
+    return countWords(getProseText([token]));
+  }
+  const totals = { urduWordCount: 0, latinWordCount: 0 };
+  for (const child of children) {
+    const { urduWordCount, latinWordCount } = countProseWords(child);
+    totals.urduWordCount += urduWordCount;
+    totals.latinWordCount += latinWordCount;
+  }
+  return totals;
+});
 
 function getChildTokens(token) {
   return token.type === 'table'
