@@ -1,4 +1,5 @@
 const { randomBytes } = require('node:crypto');
+const fs = require('node:fs/promises');
 const os = require('node:os');
 const pg = require('pg');
 
@@ -62,15 +63,28 @@ async function prepareDatabase() {
   return databaseUrl;
 }
 
-/** Creates an empty database on the server of `DATABASE_URL`. */
+async function dropDatabase(databaseName) {
+  await executeSql(
+    readEnvironment().DATABASE_URL,
+    `DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`,
+  );
+}
+
+/**
+ * Creates an empty database on the server of `DATABASE_URL`. Under
+ * `runIsolated`, its name is first appended to `KHAYAL_DATABASE_LIST_PATH`.
+ */
 async function createTemporaryDatabase() {
   const databaseUrl = await prepareDatabase();
   const databaseName = `khayal_test_${randomBytes(6).toString('hex')}`;
+  const { KHAYAL_DATABASE_LIST_PATH } = process.env;
+  if (KHAYAL_DATABASE_LIST_PATH) {
+    await fs.appendFile(KHAYAL_DATABASE_LIST_PATH, `${databaseName}\n`);
+  }
   await executeSql(databaseUrl, `CREATE DATABASE ${databaseName}`);
   return {
     url: replaceDatabaseName(databaseUrl, databaseName),
-    drop: () =>
-      executeSql(databaseUrl, `DROP DATABASE ${databaseName} WITH (FORCE)`),
+    drop: () => dropDatabase(databaseName),
   };
 }
 
@@ -91,6 +105,7 @@ function withServerLock(databaseUrl, lockName, callback) {
 
 module.exports = {
   createTemporaryDatabase,
+  dropDatabase,
   executeSql,
   prepareDatabase,
   withConnection,
