@@ -1,4 +1,4 @@
-import { Children, createContext } from 'react';
+import { Children, createContext, memo } from 'react';
 import { Text } from 'react-native';
 
 import { FONT_FAMILIES } from '../../theme/typography';
@@ -38,20 +38,28 @@ export function getFontFamily(script, { weight, isCode, isItalic }) {
   return FONT_FAMILIES[isItalic ? 'italic' : 'latin'][weight];
 }
 
+/** Memoized, so that a delta does not render the earlier runs of its line again. */
+const TextRun = memo(({ text, fontFamily, isUnderlined }) => {
+  const runStyle = {
+    fontFamily,
+    ...(isUnderlined && { textDecorationLine: 'underline' }),
+  };
+  return <Text style={runStyle}>{text}</Text>;
+});
+
 function renderRun(run, runIndex, format) {
   // An underline would cross Nastaliq's descenders.
   const isUnderlined = format.isUnderlined && run.script === 'latin';
   if (run.script === format.script && !isUnderlined) {
     return run.text;
   }
-  const runStyle = {
-    fontFamily: getFontFamily(run.script, format),
-    ...(isUnderlined && { textDecorationLine: 'underline' }),
-  };
   return (
-    <Text key={runIndex} style={runStyle}>
-      {format.script === 'urdu' ? isolateFormula(run.text) : run.text}
-    </Text>
+    <TextRun
+      key={runIndex}
+      text={format.script === 'urdu' ? isolateFormula(run.text) : run.text}
+      fontFamily={getFontFamily(run.script, format)}
+      isUnderlined={isUnderlined}
+    />
   );
 }
 

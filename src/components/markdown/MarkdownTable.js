@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { useStyles } from '../../hooks/useStyles';
 import {
+  detectProseScript,
   formatInlineTokens,
-  getProseText,
 } from '../../utils/markdown/plainText';
-import { detectScript } from '../../utils/script';
 import { BilingualText } from '../common/BilingualText';
 import { BlockFrame } from './BlockFrame';
 import { buildPropsComparator } from './buildPropsComparator';
@@ -92,7 +91,7 @@ const TableCell = ({ cell, width }) => {
         variant="small"
         weight={cell.header ? 'semibold' : undefined}
         align={TEXT_ALIGNMENTS[cell.align]}
-        script={detectScript(getProseText(cell.tokens))}
+        script={detectProseScript(cell.tokens)}
       >
         {renderInlineTokens(cell.tokens)}
       </BilingualText>

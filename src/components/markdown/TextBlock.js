@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { getSource, splitLines } from '../../utils/markdown/lines';
-import { getProseText } from '../../utils/markdown/plainText';
-import { detectScript } from '../../utils/script';
+import { detectProseScript } from '../../utils/markdown/plainText';
 import { BilingualText } from '../common/BilingualText';
 import { Paragraph } from '../common/Paragraph';
 import { buildPropsComparator } from './buildPropsComparator';
@@ -42,10 +41,7 @@ const TextLine = memo(
     };
 
     return (
-      <Line
-        script={detectScript(getProseText(tokens), blockScript)}
-        {...headingProps}
-      >
+      <Line script={detectProseScript(tokens, blockScript)} {...headingProps}>
         {renderInlineTokens(tokens)}
         {isStreaming && <StreamingDot isInline />}
       </Line>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { getLeafText } from '../../utils/markdown/plainText';
 import { TextSpan } from '../common/TextSpan';
 import { InlineCitation } from './InlineCitation';
@@ -9,6 +10,14 @@ const SPAN_PROPS = {
   del: { color: 'textMuted', style: { textDecorationLine: 'line-through' } },
   codespan: { isCode: true },
 };
+
+/** `children` derive from `token`, whose source is therefore all that needs comparing. */
+const FormattedSpan = memo(
+  ({ token, children }) => (
+    <TextSpan {...SPAN_PROPS[token.type]}>{children}</TextSpan>
+  ),
+  (previous, next) => previous.token.raw === next.token.raw,
+);
 
 /** Returns the children of a BilingualText for marked's inline `tokens`. */
 export function renderInlineTokens(tokens) {
@@ -30,9 +39,9 @@ export function renderInlineTokens(tokens) {
     }
     if (SPAN_PROPS[token.type]) {
       return (
-        <TextSpan key={index} {...SPAN_PROPS[token.type]}>
+        <FormattedSpan key={index} token={token}>
           {content}
-        </TextSpan>
+        </FormattedSpan>
       );
     }
     return content;

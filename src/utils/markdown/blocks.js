@@ -1,7 +1,6 @@
-import { detectScript, selectMajorityScript } from '../script';
 import { lexMarkdown, normalizeMarkdown } from './lexer';
 import { splitParagraph } from './lines';
-import { countProseWords, getProseText } from './plainText';
+import { detectProseScript } from './plainText';
 
 /**
  * @typedef {object} Block
@@ -37,11 +36,7 @@ export function buildBlocks(tokens, previousBlock) {
     } else if (token.type === 'paragraph') {
       blocks.push(...buildLineBlocks(token, getLastBlock()));
     } else if (token.type !== 'space') {
-      const script = selectMajorityScript(
-        countProseWords(token),
-        getLastBlock()?.script,
-      );
-      blocks.push({ token, script });
+      blocks.push({ token, script: detectBlockScript(token, getLastBlock()) });
     }
   }
   return blocks;
@@ -60,14 +55,14 @@ export function resolveListScripts(blocks) {
 }
 
 function detectBlockScript(token, previousBlock) {
-  return detectScript(getProseText([token]), previousBlock?.script);
+  return detectProseScript([token], previousBlock?.script);
 }
 
 function buildLineBlocks(paragraph, previousBlock) {
   const paragraphScript = detectBlockScript(paragraph, previousBlock);
   return splitParagraph(paragraph).map((line, index, lines) => ({
     token: line,
-    script: detectScript(getProseText([line]), paragraphScript),
+    script: detectProseScript([line], paragraphScript),
     continuesParagraph: index > 0 || Boolean(previousBlock?.hasNextLine),
     hasNextLine: index < lines.length - 1,
   }));

@@ -1,35 +1,32 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { countWords } from '../script';
+import { countWords, selectMajorityScript } from '../script';
 import { decodeEntities } from './entities';
 import { lexMarkdown, normalizeMarkdown } from './lexer';
 
 const LINE_BREAK_TAG = /^<br\s*\/?>$/i;
 
-/** Returns the words of `tokens` that decide their direction, which excludes code. */
-export function getProseText(tokens) {
-  return tokens
-    .filter(({ type }) => type !== 'code' && type !== 'codespan')
-    .map(token => {
-      const children = getChildTokens(token);
-      return children ? getProseText(children) : token.text ?? '';
-    })
-    .join(' ');
+/** Returns the script of most words in `tokens`, ignoring code, or else `fallback`. */
+export function detectProseScript(tokens, fallback) {
+  return selectMajorityScript(countProseWords(tokens), fallback);
 }
 
-/** Memoized, so that a delta counts only the new words of a table or a quote. */
-export const countProseWords = weakMapMemoize(token => {
+/** Memoized, so that a delta counts only the words of the tokens that it has lexed. */
+const countTokenWords = weakMapMemoize(token => {
   const children = getChildTokens(token);
-  if (!children) {
-    return countWords(getProseText([token]));
-  }
+  return children ? countProseWords(children) : countWords(token.text ?? '');
+});
+
+function countProseWords(tokens) {
   const totals = { urduWordCount: 0, latinWordCount: 0 };
-  for (const child of children) {
-    const { urduWordCount, latinWordCount } = countProseWords(child);
-    totals.urduWordCount += urduWordCount;
-    totals.latinWordCount += latinWordCount;
+  for (const token of tokens) {
+    if (token.type !== 'code' && token.type !== 'codespan') {
+      const { urduWordCount, latinWordCount } = countTokenWords(token);
+      totals.urduWordCount += urduWordCount;
+      totals.latinWordCount += latinWordCount;
+    }
   }
   return totals;
-});
+}
 
 function getChildTokens(token) {
   return token.type === 'table'
