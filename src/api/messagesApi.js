@@ -66,7 +66,7 @@ export const clearCitations = conversationId =>
     }),
   );
 
-/** A refetch requests every cached page, so a chat that is closed keeps only its newest. */
+/** A chat opens at its newest message, so one that is closed keeps only that page. */
 export const dropOlderMessages = conversationId =>
   baseApi.util.updateQueryData('getMessages', conversationId, draft => {
     draft.pages.splice(1);

@@ -1,17 +1,23 @@
 import { baseApi } from './baseApi';
+import { buildPageRequest, replacePage } from './stalePages';
 
 // RTK Query reads a null page parameter as "no more pages".
 const FIRST_PAGE_CURSOR = '';
-const ALWAYS_REFETCHED_PAGE_COUNT = 3;
 
 export const EMPTY_PAGES = {
   pages: [{ items: [], nextCursor: null }],
   pageParams: [FIRST_PAGE_CURSOR],
 };
 
+/** The result of each running refetch, by its abort signal. */
+const refetchedLists = new WeakMap();
+
 /**
  * Returns the `infiniteQuery` options for a `{ items, nextCursor }` route.
  * `buildRequest` maps the query argument to `{ url, params }`.
+ *
+ * A refetch calls `queryFn` for every loaded page in turn. Only the first page
+ * is requested: the others are kept as stale pages, for `refreshStalePage`.
  */
 export function buildCursorQuery(buildRequest) {
   return {
@@ -19,28 +25,29 @@ export function buildCursorQuery(buildRequest) {
       initialPageParam: FIRST_PAGE_CURSOR,
       getNextPageParam: lastPage => lastPage.nextCursor,
     },
-    queryFn: ({ queryArg, pageParam }, api, extraOptions, baseQuery) => {
-      const selectList = baseApi.endpoints[api.endpoint].select(queryArg);
-      const page = findReusablePage(selectList(api.getState()).data, pageParam);
-      if (page) {
-        return { data: page };
+    queryFn: async ({ queryArg, pageParam }, api, extraOptions, baseQuery) => {
+      if (refetchedLists.has(api.signal)) {
+        const { pages, pageParams } = refetchedLists.get(api.signal);
+        const keptPage = pages[pageParams.indexOf(pageParam)];
+        return { data: { ...keptPage, isStale: true } };
       }
-      const { url, params } = buildRequest(queryArg);
-      const cursor = pageParam || undefined;
-      return baseQuery({ url, params: { ...params, cursor } });
+
+      const listRequest = buildRequest(queryArg);
+      const { data, error } = await baseQuery(
+        buildPageRequest(listRequest, pageParam),
+      );
+      if (error) {
+        return { error };
+      }
+      const page = { ...data, listRequest };
+      const selectList = baseApi.endpoints[api.endpoint].select(queryArg);
+      const { data: list } = selectList(api.getState());
+      if (list && pageParam === FIRST_PAGE_CURSOR) {
+        refetchedLists.set(api.signal, replacePage(list, 0, page));
+      }
+      return { data: page };
     },
   };
-}
-
-/**
- * A refetch asks for every loaded page in turn. Beyond the first few, a page is
- * requested again only if an added or removed item has changed its `cursor`.
- */
-function findReusablePage(data, cursor) {
-  const pageIndex = data?.pageParams.indexOf(cursor) ?? -1;
-  return pageIndex >= ALWAYS_REFETCHED_PAGE_COUNT
-    ? data.pages[pageIndex]
-    : undefined;
 }
 
 export function getPageItems(data) {

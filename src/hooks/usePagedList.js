@@ -1,11 +1,16 @@
-import { useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useDispatch } from 'react-redux';
 import { getPageItems } from '../api/pagination';
+import { refreshStalePage } from '../api/stalePages';
 
 /**
  * Adapts the result of an infinite query hook to a list. Cached items stay
  * readable when a refetch fails, so `error` is set only when there are none.
+ * `onViewableItemsChanged` is for a list whose keys are the ids of `items`.
  */
 export const usePagedList = ({
+  endpointName,
+  originalArgs,
   currentData,
   error,
   isFetching,
@@ -14,7 +19,24 @@ export const usePagedList = ({
   fetchNextPage,
   refetch,
 }) => {
+  const dispatch = useDispatch();
+  const visibleIdsRef = useRef([]);
   const items = useMemo(() => getPageItems(currentData), [currentData]);
+
+  const refreshVisiblePage = useCallback(() => {
+    if (currentData && !isFetching) {
+      dispatch(
+        refreshStalePage(endpointName, originalArgs, visibleIdsRef.current),
+      );
+    }
+  }, [currentData, dispatch, endpointName, isFetching, originalArgs]);
+
+  useEffect(refreshVisiblePage, [refreshVisiblePage]);
+
+  const onViewableItemsChanged = ({ viewableItems }) => {
+    visibleIdsRef.current = viewableItems.map(({ key }) => key);
+    refreshVisiblePage();
+  };
 
   const loadMore = () => {
     if (hasNextPage && !isFetching) {
@@ -30,5 +52,6 @@ export const usePagedList = ({
     refresh: () => refetch({ refetchCachedPages: false }),
     isLoadingMore: isFetchingNextPage,
     loadMore,
+    onViewableItemsChanged,
   };
 };

@@ -33,6 +33,7 @@ export const CreationGrid = ({ list }) => {
       refreshControl={<PullToRefresh onRefresh={list.refresh} />}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
+      onViewableItemsChanged={list.onViewableItemsChanged}
       ListFooterComponent={
         list.isLoadingMore ? <ProgressRing label={t('loading')} /> : null
       }

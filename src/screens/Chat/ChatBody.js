@@ -29,6 +29,7 @@ export const ChatBody = ({ chat, document, onSend }) => {
         header={loadError || header}
         isLoadingOlder={chat.isLoadingMore}
         onLoadOlder={chat.loadMore}
+        onViewableItemsChanged={chat.onViewableItemsChanged}
       />
     );
   }

@@ -53,6 +53,7 @@ const CreditHistoryScreen = () => {
           </View>
         }
         onEndReached={ledger.loadMore}
+        onViewableItemsChanged={ledger.onViewableItemsChanged}
         refreshControl={
           <PullToRefresh
             onRefresh={() =>

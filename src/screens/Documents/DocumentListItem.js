@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SwipeToDelete } from '../../components/common/SwipeToDelete';
@@ -8,7 +9,7 @@ import { DocumentRow } from '../../components/documents/DocumentRow';
 import { useContextMenu } from '../../context/ContextMenuContext';
 
 /** A row with the main action of its status. Pressing it opens a menu of all its actions. */
-export const DocumentListItem = ({ document, onDelete }) => {
+export const DocumentListItem = memo(({ document, onDelete }) => {
   const { t } = useTranslation('documents');
   const navigation = useNavigation();
   const openContextMenu = useContextMenu();
@@ -16,6 +17,7 @@ export const DocumentListItem = ({ document, onDelete }) => {
 
   const openChat = () =>
     navigation.navigate('Chat', { documentId: document.id });
+  const handleDelete = () => onDelete(document);
 
   const openMenu = event => {
     const askItem = { label: t('ask'), icon: MessageCircle, onPress: openChat };
@@ -23,7 +25,7 @@ export const DocumentListItem = ({ document, onDelete }) => {
       label: t('common:delete'),
       icon: Trash2,
       isDestructive: true,
-      onPress: onDelete,
+      onPress: handleDelete,
     };
     openContextMenu({
       event,
@@ -32,16 +34,16 @@ export const DocumentListItem = ({ document, onDelete }) => {
   };
 
   return (
-    <SwipeToDelete key={document.id} onDelete={onDelete}>
+    <SwipeToDelete key={document.id} onDelete={handleDelete}>
       {isSwiped => (
         <DocumentRow
           document={document}
           isPressDisabled={isSwiped}
           onPress={openMenu}
           onAsk={isReady ? openChat : undefined}
-          onDelete={document.status === 'failed' ? onDelete : undefined}
+          onDelete={document.status === 'failed' ? handleDelete : undefined}
         />
       )}
     </SwipeToDelete>
   );
-};
+});

@@ -29,6 +29,7 @@ const DocumentsScreen = () => {
     error,
     refresh,
     loadMore,
+    onViewableItemsChanged,
   } = useDocumentList();
   const { upload, pickAndUploadDocument, cancelUpload, retryUpload } =
     useDocumentUpload();
@@ -70,10 +71,7 @@ const DocumentsScreen = () => {
       isFirst={index === 0 && !upload}
       isLast={index === documents.length - 1}
     >
-      <DocumentListItem
-        document={document}
-        onDelete={() => requestDeletion(document)}
-      />
+      <DocumentListItem document={document} onDelete={requestDeletion} />
     </ListGroupItem>
   );
 
@@ -92,6 +90,7 @@ const DocumentsScreen = () => {
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<PullToRefresh onRefresh={refresh} />}
         onEndReached={loadMore}
+        onViewableItemsChanged={onViewableItemsChanged}
         contentContainerStyle={styles.content}
       />
       <ConfirmationSheet {...confirmationProps} />

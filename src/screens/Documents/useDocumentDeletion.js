@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteDocumentMutation } from '../../api/documentsApi';
@@ -17,22 +17,28 @@ export function useDocumentDeletion() {
   const [selectedDocument, setSelectedDocument] = useState(null);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const submitDeletion = async document => {
-    const { error } = await deleteDocument(document.id);
-    setIsConfirming(false);
-    if (error) {
-      showErrorToast(error);
-    }
-  };
+  const submitDeletion = useCallback(
+    async document => {
+      const { error } = await deleteDocument(document.id);
+      setIsConfirming(false);
+      if (error) {
+        showErrorToast(error);
+      }
+    },
+    [deleteDocument, showErrorToast],
+  );
 
-  const requestDeletion = document => {
-    if (document.status === 'failed') {
-      submitDeletion(document);
-    } else {
-      setSelectedDocument(document);
-      setIsConfirming(true);
-    }
-  };
+  const requestDeletion = useCallback(
+    document => {
+      if (document.status === 'failed') {
+        submitDeletion(document);
+      } else {
+        setSelectedDocument(document);
+        setIsConfirming(true);
+      }
+    },
+    [submitDeletion],
+  );
 
   const confirmationProps = {
     isVisible: isConfirming,

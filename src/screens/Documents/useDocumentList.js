@@ -3,14 +3,15 @@ import {
   PROCESSING_POLL_INTERVAL_MS,
   useGetDocumentsInfiniteQuery,
 } from '../../api/documentsApi';
-import { getPageItems } from '../../api/pagination';
 import { usePagedList } from '../../hooks/usePagedList';
 
 /** The user's documents as a paged list, polled while any of them is processing. */
 export function useDocumentList() {
   const { data } = documentsApi.endpoints.getDocuments.useInfiniteQueryState();
-  const isProcessing = getPageItems(data).some(
-    ({ status }) => status === 'processing',
+  // Polling does not update a stale page that is out of view, so it would never end.
+  const isProcessing = data?.pages.some(
+    ({ isStale, items }) =>
+      !isStale && items.some(({ status }) => status === 'processing'),
   );
 
   return usePagedList(
