@@ -16,7 +16,8 @@ function signalProcessGroup(groupId, signal) {
   try {
     return process.kill(-groupId, signal);
   } catch (error) {
-    if (error.code !== 'ESRCH') {
+    // macOS reports EPERM for a group that holds only zombie processes.
+    if (error.code !== 'ESRCH' && error.code !== 'EPERM') {
       throw error;
     }
     return false;
