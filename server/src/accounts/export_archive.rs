@@ -1,4 +1,4 @@
-use async_zip::{Compression, ZipEntryBuilder, tokio::write::ZipFileWriter};
+use async_zip::{Compression, DeflateOption, ZipEntryBuilder, tokio::write::ZipFileWriter};
 use chrono::Utc;
 use futures::{AsyncWriteExt, TryStreamExt};
 use serde::Serialize;
@@ -39,9 +39,10 @@ impl ExportArchive {
     /// Copies a file from media storage without holding it in memory.
     pub async fn write_media(&mut self, path: &str, file_name: &str) -> anyhow::Result<()> {
         let mut chunks = self.state.media.open_stream(file_name, None).await?;
-        // Media is already compressed. It is deflated anyway, because streaming ZIP readers
+        // Media is already compressed. It is deflated at level 0, because streaming ZIP readers
         // cannot find the end of a stored entry whose size follows its data.
-        let mut entry_writer = self.writer.write_entry_stream(build_entry(path)).await?;
+        let entry = build_entry(path).deflate_option(DeflateOption::Other(0));
+        let mut entry_writer = self.writer.write_entry_stream(entry).await?;
         while let Some(chunk) = chunks.try_next().await? {
             entry_writer.write_all(&chunk).await?;
         }
