@@ -38,6 +38,8 @@ fn main() -> anyhow::Result<()> {
 #[tokio::main]
 async fn run_server(settings: Settings) -> anyhow::Result<()> {
     initialize_logging()?;
+    // A reply holds two sockets, and the usual soft limit is 1,024 file descriptors.
+    rlimit::increase_nofile_limit(u64::MAX)?;
     let pool = database::connect_pool(&settings.database, &settings.transport_policy).await?;
     let listener = http::TlsListener::bind(&settings.listener).await?;
     let state = AppState::new(settings, pool)?;
