@@ -20,7 +20,7 @@ use tower_http::{
 use tracing::{Level, Span};
 use uuid::Uuid;
 
-use super::{ApiError, ErrorCode};
+use super::{ApiError, ErrorCode, body_drain::drain_refused_body};
 use crate::telemetry;
 
 const BODY_INACTIVITY_TIMEOUT: Duration = Duration::from_secs(30);
@@ -42,6 +42,7 @@ pub fn apply_middleware(router: Router) -> Router {
             )
         })
         .layer(RequestBodyTimeoutLayer::new(BODY_INACTIVITY_TIMEOUT))
+        .layer(from_fn(drain_refused_body))
         .layer(compression)
         .layer(CatchPanicLayer::custom(build_panic_response))
         .layer(from_fn(measure_request))

@@ -1,5 +1,6 @@
 //! HTTP infrastructure that every feature shares.
 
+mod body_drain;
 mod error;
 mod extractors;
 mod listener;

@@ -1,6 +1,6 @@
 use std::net::SocketAddr;
 
-use reqwest::{Certificate, Method, RequestBuilder, multipart::Form};
+use reqwest::{Certificate, ClientBuilder, Method, RequestBuilder, multipart::Form};
 use serde_json::Value;
 use uuid::Uuid;
 
@@ -18,18 +18,12 @@ pub struct TestClient {
 
 impl TestClient {
     pub fn new(server_address: SocketAddr) -> Self {
-        let certificate = Certificate::from_der(TLS_IDENTITY.cert.der()).unwrap();
-        let http_client = reqwest::Client::builder()
-            .tls_certs_only([certificate])
-            .no_proxy()
-            .build()
-            .unwrap();
         Self {
             user_id: Uuid::nil(),
             email: String::new(),
             token: None,
             server_address,
-            http_client,
+            http_client: configure_http_client().build().unwrap(),
         }
     }
 
@@ -48,6 +42,14 @@ impl TestClient {
         Self {
             server_address: server.address,
             ..self.clone()
+        }
+    }
+
+    /// Returns a client with the same session that does not negotiate HTTP/2.
+    pub fn with_http1(self) -> Self {
+        Self {
+            http_client: configure_http_client().http1_only().build().unwrap(),
+            ..self
         }
     }
 
@@ -105,4 +107,11 @@ impl TestClient {
             .as_i64()
             .unwrap()
     }
+}
+
+fn configure_http_client() -> ClientBuilder {
+    let certificate = Certificate::from_der(TLS_IDENTITY.cert.der()).unwrap();
+    reqwest::Client::builder()
+        .tls_certs_only([certificate])
+        .no_proxy()
 }
