@@ -34,4 +34,5 @@ pub mod settings;
 pub mod state;
 pub mod teams;
 pub mod telemetry;
+mod tick;
 pub mod voices;

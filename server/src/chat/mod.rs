@@ -33,6 +33,7 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 }
 
 pub fn start_workers(state: &AppState) {
+    replies::start_heartbeats(state.clone());
     jobs::start_periodic_task(
         state,
         "reply sweep",

@@ -1,5 +1,6 @@
 use std::io;
 use std::pin::Pin;
+use std::sync::Arc;
 use std::time::Duration;
 
 use bytes::Bytes;
@@ -14,6 +15,7 @@ use tokio::time::{Instant, Sleep, sleep, timeout};
 use super::ProviderError;
 use super::chat::Completion;
 use super::reasoning::ReasoningFilter;
+use super::throttled_socket::{ReadThrottle, ThrottleGuard};
 
 const MAX_TEXT_BYTES: usize = 64 * 1024;
 /// Bounds the memory of the SSE parser, which has no event size limit.
@@ -29,6 +31,8 @@ pub struct ChatStream {
     idle_timer: Pin<Box<Sleep>>,
     text_byte_count: usize,
     is_finished: bool,
+    read_throttle: Option<Arc<ReadThrottle>>,
+    _throttle_guard: Option<ThrottleGuard>,
     _permit: OwnedSemaphorePermit,
 }
 
@@ -39,6 +43,8 @@ impl ChatStream {
         idle_timeout: Duration,
     ) -> Self {
         Self {
+            read_throttle: response.extensions().get().cloned(),
+            _throttle_guard: None,
             events: SseByteStream::new(limit_body_size(response)),
             reasoning_filter: ReasoningFilter::default(),
             idle_timeout,
@@ -63,6 +69,13 @@ impl ChatStream {
             return Err(ProviderError::InvalidResponse(reason));
         }
         Ok(None)
+    }
+
+    /// Reads the rest of the body once per tick, which delays its text and saves CPU.
+    pub fn throttle_reads(&mut self) {
+        if let Some(throttle) = self.read_throttle.take() {
+            self._throttle_guard = Some(throttle.enable());
+        }
     }
 
     /// Reads the events after `finish_reason` in the background: only a connection whose body

@@ -11,11 +11,10 @@ use serde_json::{Map, Value};
 use tokio::sync::{OwnedSemaphorePermit, Semaphore};
 use url::Url;
 
+use super::transport::Transport;
 use super::{ProviderError, RetryPolicy};
 use crate::telemetry;
 
-/// llama.cpp and uvicorn close idle connections after 5 s.
-const POOL_IDLE_TIMEOUT: Duration = Duration::from_secs(4);
 const MAX_ERROR_BODY_BYTES: usize = 1024 * 1024;
 
 /// The validated settings of one capability.
@@ -61,24 +60,18 @@ impl ProviderResponse {
 /// The HTTP client of one capability: authentication, concurrency limit, retries and deadlines.
 #[derive(Clone)]
 pub struct ProviderClient {
-    http: reqwest::Client,
+    transport: Arc<Transport>,
     endpoint: Arc<Endpoint>,
     permits: Arc<Semaphore>,
 }
 
 impl ProviderClient {
-    pub(super) fn new(endpoint: Endpoint) -> reqwest::Result<Self> {
-        let http = reqwest::Client::builder()
-            // HTTP/2 would queue streams beyond the peer's limit on a single connection.
-            .http1_only()
-            .redirect(reqwest::redirect::Policy::none())
-            .pool_idle_timeout(POOL_IDLE_TIMEOUT)
-            .build()?;
-        Ok(Self {
-            http,
+    pub(super) fn new(endpoint: Endpoint, transport: Arc<Transport>) -> Self {
+        Self {
+            transport,
             permits: Arc::new(Semaphore::new(endpoint.max_concurrency)),
             endpoint: Arc::new(endpoint),
-        })
+        }
     }
 
     pub fn model(&self) -> &str {
@@ -93,7 +86,7 @@ impl ProviderClient {
     pub fn build_request(&self, method: Method, path: &str) -> RequestBuilder {
         let mut url = self.endpoint.base_url.clone();
         url.set_path(&format!("{}/{path}", url.path().trim_end_matches('/')));
-        let request = self.http.request(method, url);
+        let request = self.transport.build_request(method, url);
         match &self.endpoint.api_key {
             Some(api_key) => request.bearer_auth(api_key.expose_secret()),
             None => request,
@@ -131,7 +124,7 @@ impl ProviderClient {
         build_request: impl Fn() -> RequestBuilder,
     ) -> Result<ProviderResponse, ProviderError> {
         let start_attempt = || async {
-            let response = send_once(build_request()).await?;
+            let response = require_success(build_request().send().await?).await?;
             read_response(response, options.max_response_bytes).await
         };
         self.run_call(options.timeout, async {
@@ -156,10 +149,12 @@ impl ProviderClient {
         timeout: Duration,
         build_request: impl Fn() -> RequestBuilder,
     ) -> Result<(Response, OwnedSemaphorePermit), ProviderError> {
+        let start_attempt =
+            || async { require_success(self.transport.open_stream(build_request()).await?).await };
         self.run_call(timeout, async {
             let permit = self.acquire_permit().await;
             let response = RetryPolicy::Idempotent
-                .run_with_retries(|| send_once(build_request()))
+                .run_with_retries(start_attempt)
                 .await?;
             Ok((response, permit))
         })
@@ -190,8 +185,7 @@ impl ProviderClient {
     }
 }
 
-async fn send_once(request: RequestBuilder) -> Result<Response, ProviderError> {
-    let response = request.send().await?;
+async fn require_success(response: Response) -> Result<Response, ProviderError> {
     let status = response.status();
     if status.is_success() {
         return Ok(response);

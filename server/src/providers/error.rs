@@ -34,6 +34,8 @@ pub enum ProviderError {
     Timeout,
     #[error("provider connection failed: {0:?}")]
     Transport(reqwest::Error),
+    #[error("provider connection failed: {0:?}")]
+    StreamTransport(#[from] hyper_util::client::legacy::Error),
     #[error("invalid provider response: {0}")]
     InvalidResponse(String),
     #[error("provider responded with status {status}: {message}")]
@@ -74,7 +76,7 @@ impl ProviderError {
             Self::Blocked => "blocked",
             Self::ContextOverflow => "context_overflow",
             Self::Timeout => "timeout",
-            Self::Transport(_) => "transport_error",
+            Self::Transport(_) | Self::StreamTransport(_) => "transport_error",
             Self::InvalidResponse(_) => "invalid_response",
             Self::Status { status, .. } if *status == StatusCode::TOO_MANY_REQUESTS => {
                 "rate_limited"

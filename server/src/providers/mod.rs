@@ -13,10 +13,12 @@ mod reasoning;
 mod retry;
 mod settings;
 mod speech;
+mod throttled_socket;
 mod transcription;
+mod transport;
 mod video;
 
-use std::time::Duration;
+use std::{sync::Arc, time::Duration};
 
 use anyhow::Context;
 
@@ -33,6 +35,7 @@ pub use speech::SpeechProvider;
 pub use transcription::TranscriptionProvider;
 pub use video::{VideoAspectRatio, VideoJobStatus, VideoProvider};
 
+use self::transport::Transport;
 use crate::{
     config::TransportPolicy,
     http::{ApiError, ErrorCode},
@@ -52,14 +55,18 @@ pub struct Providers {
 
 impl Providers {
     pub fn new(settings: &ProviderSettings, policy: &TransportPolicy) -> anyhow::Result<Self> {
+        let transport = Arc::new(Transport::new()?);
         let timeout = Duration::from_secs(settings.provider_timeout_seconds.get());
         let build_chat_provider = |client| ChatProvider::new(client, timeout);
-        let chat = settings.chat.build_client(policy)?.map(build_chat_provider);
+        let chat = settings
+            .chat
+            .build_client(policy, &transport)?
+            .map(build_chat_provider);
         let vision = settings
             .vision
-            .build_client(policy)?
+            .build_client(policy, &transport)?
             .map(build_chat_provider);
-        let moderation_client = settings.moderation.build_client(policy)?;
+        let moderation_client = settings.moderation.build_client(policy, &transport)?;
         let providers = Self {
             chat: chat.context("CHAT_BASE_URL is required")?,
             moderation: ModerationProvider {
@@ -72,29 +79,29 @@ impl Providers {
             vision,
             image: settings
                 .image
-                .build_client(policy)?
+                .build_client(policy, &transport)?
                 .map(|client| ImageProvider {
                     client,
                     settings: settings.image_generation,
                 }),
             video: settings
                 .video
-                .build_client(policy)?
+                .build_client(policy, &transport)?
                 .map(|client| VideoProvider {
                     client,
                     settings: settings.video_generation,
                 }),
             speech: settings
                 .speech
-                .build_client(policy)?
+                .build_client(policy, &transport)?
                 .map(|client| SpeechProvider { client }),
             transcription: settings
                 .transcription
-                .build_client(policy)?
+                .build_client(policy, &transport)?
                 .map(|client| TranscriptionProvider { client }),
             cloning: settings
                 .cloning
-                .build_client(policy)?
+                .build_client(policy, &transport)?
                 .map(|client| CloningProvider {
                     speech: SpeechProvider { client },
                 }),

@@ -42,6 +42,7 @@ impl RetryPolicy {
                 Self::Idempotent => true,
                 Self::NonIdempotent => error.is_connect(),
             },
+            ProviderError::StreamTransport(_) => matches!(self, Self::Idempotent),
             ProviderError::Status {
                 retry_advice: RetryAdvice::Never,
                 ..

@@ -1,4 +1,5 @@
 use std::num::{NonZeroU16, NonZeroU64};
+use std::sync::Arc;
 
 use anyhow::Context;
 use secrecy::SecretString;
@@ -7,7 +8,7 @@ use url::Url;
 
 use super::{
     ProviderClient, client::Endpoint, image::ImageSettings, moderation::ModerationProtocol,
-    video::VideoSettings,
+    transport::Transport, video::VideoSettings,
 };
 use crate::config::TransportPolicy;
 
@@ -44,6 +45,7 @@ macro_rules! declare_endpoint_settings {
             pub(super) fn build_client(
                 &self,
                 transport_policy: &TransportPolicy,
+                transport: &Arc<Transport>,
             ) -> anyhow::Result<Option<ProviderClient>> {
                 let Some(base_url) = self.base_url.clone() else {
                     return Ok(None);
@@ -58,7 +60,7 @@ macro_rules! declare_endpoint_settings {
                     extra_body: self.extra_body.clone(),
                     max_concurrency: self.max_concurrency.get().into(),
                 };
-                Ok(Some(ProviderClient::new(endpoint)?))
+                Ok(Some(ProviderClient::new(endpoint, Arc::clone(transport))))
             }
         }
     };

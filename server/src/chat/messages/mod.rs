@@ -57,7 +57,7 @@ pub enum ReplyErrorCode {
 }
 
 /// A document passage that a reply refers to as `[citationIndex]`.
-#[derive(Debug, PartialEq, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Citation {
     pub citation_index: usize,
@@ -65,7 +65,7 @@ pub struct Citation {
     pub text: String,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Message {
     pub id: Uuid,
@@ -92,6 +92,7 @@ pub struct Message {
     created_at: DateTime<Utc>,
 }
 
+#[derive(Clone)]
 pub struct MessageRow {
     pub id: Uuid,
     pub conversation_id: Uuid,

@@ -2,14 +2,14 @@
 
 use std::{
     collections::HashMap,
-    sync::{Arc, Mutex, MutexGuard, PoisonError},
+    sync::{Arc, Mutex, MutexGuard, OnceLock, PoisonError},
 };
 
 use tokio::sync::watch;
 use tokio_util::sync::CancellationToken;
 use uuid::Uuid;
 
-use super::ReplyContent;
+use super::{ReplyContent, events::EndEvent};
 use crate::telemetry;
 
 #[derive(Clone)]
@@ -18,22 +18,31 @@ pub struct ActiveReplies {
     capacity: usize,
 }
 
-/// Read access to an active reply. The channel holds the whole content instead of a queue, so a
+/// Follows or ends an active reply. The channel holds the whole content instead of a queue, so a
 /// stalled subscriber neither delays the reply nor accumulates events.
 #[derive(Clone)]
 pub(super) struct ReplySubscription {
+    pub reply_id: Uuid,
     pub content: watch::Receiver<ReplyContent>,
+    pub end_event: Arc<OnceLock<EndEvent>>,
     /// Cancelled after the final write.
     pub finished: CancellationToken,
-    stop: CancellationToken,
+    pub stop: CancellationToken,
+    pub abort: CancellationToken,
+    /// False until the reply's row is committed.
+    is_stored: bool,
 }
 
 /// Write access to an active reply. Dropping it releases the capacity and ends the subscriptions.
 pub(super) struct ReplyPublisher {
     pub reply_id: Uuid,
     pub content: watch::Sender<ReplyContent>,
-    /// Cancelled when the user stops the reply.
+    /// Saves the subscribers a read of the row when it is set.
+    pub end_event: Arc<OnceLock<EndEvent>>,
+    /// Cancelled when the user stops the reply, and with `abort`.
     pub stop: CancellationToken,
+    /// Cancelled when the row is no longer `streaming`: it was deleted, or the sweep failed it.
+    pub abort: CancellationToken,
     active_replies: ActiveReplies,
 }
 
@@ -51,16 +60,23 @@ impl ActiveReplies {
         if subscriptions.len() >= self.capacity {
             return None;
         }
+        let abort = CancellationToken::new();
         let publisher = ReplyPublisher {
             reply_id: Uuid::now_v7(),
             content: watch::Sender::default(),
-            stop: CancellationToken::new(),
+            end_event: Arc::default(),
+            stop: abort.child_token(),
+            abort,
             active_replies: self.clone(),
         };
         let subscription = ReplySubscription {
+            reply_id: publisher.reply_id,
             content: publisher.content.subscribe(),
+            end_event: Arc::clone(&publisher.end_event),
             finished: CancellationToken::new(),
             stop: publisher.stop.clone(),
+            abort: publisher.abort.clone(),
+            is_stored: false,
         };
         subscriptions.insert(publisher.reply_id, subscription);
         telemetry::record_active_replies(subscriptions.len());
@@ -69,6 +85,12 @@ impl ActiveReplies {
 
     pub(super) fn find_subscription(&self, reply_id: Uuid) -> Option<ReplySubscription> {
         self.lock_subscriptions().get(&reply_id).cloned()
+    }
+
+    pub(super) fn list_stored_replies(&self) -> Vec<ReplySubscription> {
+        let subscriptions = self.lock_subscriptions();
+        let stored_replies = subscriptions.values().filter(|reply| reply.is_stored);
+        stored_replies.cloned().collect()
     }
 
     /// Does nothing when the reply has finished or runs in another process.
@@ -93,6 +115,14 @@ impl ActiveReplies {
 }
 
 impl ReplyPublisher {
+    /// Includes the reply in the heartbeats, which would abort it if its row were not committed.
+    pub fn mark_stored(&self) {
+        let mut subscriptions = self.active_replies.lock_subscriptions();
+        if let Some(subscription) = subscriptions.get_mut(&self.reply_id) {
+            subscription.is_stored = true;
+        }
+    }
+
     pub fn clone_content(&self) -> ReplyContent {
         self.content.borrow().clone()
     }

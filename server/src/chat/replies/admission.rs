@@ -105,9 +105,13 @@ async fn charge_and_generate(
         user,
         paid_request,
         conversation_id,
+        target,
         prompt,
-        ..
     } = request;
+    let is_new_turn = matches!(target, TurnTarget::NewTurn);
+    if !is_new_turn {
+        queries::supersede_empty_replies(&mut transaction, conversation_id, turn_number).await?;
+    }
 
     let history = History::load_before_turn(
         &state,
@@ -123,6 +127,7 @@ async fn charge_and_generate(
             conversation_id,
             user_id: user.id,
         },
+        is_new_turn,
         language: select_reply_language(&prompt, &user.preferences, &history),
         prompt,
         history,
@@ -139,10 +144,10 @@ async fn charge_and_generate(
         }
     };
     transaction.commit().await?;
+    publisher.mark_stored();
 
-    state
-        .tasks
-        .spawn(lifecycle::run_reply(state.clone(), job, publisher).in_current_span());
+    let reply = lifecycle::run_reply(state.clone(), job, reply_row.clone(), publisher);
+    state.tasks.spawn(reply.in_current_span());
     let start = StartEvent::new(prompt_row, reply_row, credit_balance);
     Ok(Admission::Started(Box::new(start)))
 }

@@ -46,7 +46,7 @@ pub struct AudioEvent {
     url: String,
 }
 
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct EndEvent {
     /// Replaces the streamed reply.

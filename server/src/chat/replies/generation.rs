@@ -4,7 +4,10 @@ use std::time::Duration;
 
 use anyhow::Context;
 use futures::{TryFutureExt, channel::mpsc};
-use tokio::{time::timeout, try_join};
+use tokio::{
+    time::{Instant, timeout},
+    try_join,
+};
 
 use super::{
     ReplyJob, ReplyOutcome, active::ReplyPublisher, citations::extract_citations,
@@ -15,6 +18,7 @@ use crate::{
     documents::{self, DocumentContext, DocumentQuestion, Passage},
     providers::{ChatMessage, ChatStream, ProviderError},
     state::AppState,
+    tick::TICK_INTERVAL,
 };
 
 /// Ends a reply whose provider keeps sending events without finishing.
@@ -52,6 +56,7 @@ async fn generate_moderated_reply(
             result.context("reply exceeded REPLY_TIMEOUT")??;
             MessageStatus::Done
         }
+        None if publisher.abort.is_cancelled() => return Ok(ReplyOutcome::interrupted()),
         None => MessageStatus::Stopped,
     };
     Box::pin(build_outcome(state, job, publisher, draft, status)).await
@@ -211,6 +216,7 @@ async fn publish_text(
     publisher: &ReplyPublisher,
     speech_sender: Option<mpsc::UnboundedSender<String>>,
 ) -> Result<(), ProviderError> {
+    let mut first_text_time = None;
     while let Some(chunk) = stream.read_text().await? {
         publisher
             .content
@@ -218,6 +224,9 @@ async fn publish_text(
         if let Some(sender) = &speech_sender {
             // The receiver is dropped when speech has failed or reached its character limit.
             sender.unbounded_send(chunk).ok();
+        } else if first_text_time.get_or_insert_with(Instant::now).elapsed() > TICK_INTERVAL {
+            // Deltas wait for the tick anyway. Speech and a reply that arrives at once do not.
+            stream.throttle_reads();
         }
     }
     stream.release_connection();

@@ -1,8 +1,8 @@
 //! The reply lifecycle.
 //!
 //! `handlers` build a [`ReplyRequest`]. `admission` charges it and spawns `lifecycle`, which runs
-//! `generation` and stores the outcome. `stream` sends the progress to any number of clients,
-//! none of which affects the reply.
+//! `generation` and stores the outcome. `heartbeat` saves the progress, and `stream` sends it to
+//! any number of clients, none of which affects the reply.
 //!
 //! A future is as large as its largest step. The brief steps of a reply are boxed, so that their
 //! memory is not held while its text streams.
@@ -13,6 +13,7 @@ mod citations;
 mod events;
 mod generation;
 mod handlers;
+mod heartbeat;
 mod history;
 mod lifecycle;
 mod queries;
@@ -20,13 +21,14 @@ mod reply_language;
 mod speech;
 mod stream;
 mod system_prompt;
-mod tick;
 mod voice_turns;
 
+use serde::Serialize;
 use utoipa_axum::router::OpenApiRouter;
 use uuid::Uuid;
 
 pub use active::ActiveReplies;
+pub use heartbeat::start_heartbeats;
 pub use history::History;
 pub use lifecycle::{SWEEP_INTERVAL, fail_abandoned_replies};
 
@@ -82,6 +84,8 @@ struct ReplyKey {
 /// Everything that generating a reply needs.
 struct ReplyJob {
     key: ReplyKey,
+    /// False for a regeneration or an edit.
+    is_new_turn: bool,
     prompt: Prompt,
     history: History,
     document_id: Option<Uuid>,
@@ -97,7 +101,7 @@ impl ReplyJob {
 }
 
 /// The part of a reply that is streamed.
-#[derive(Clone, Default)]
+#[derive(Clone, Default, Serialize)]
 struct ReplyContent {
     text: String,
     audio_segment_file_names: Vec<String>,
@@ -121,6 +125,10 @@ impl ReplyOutcome {
             citations: Vec::new(),
             audio_file_name: None,
         }
+    }
+
+    fn interrupted() -> Self {
+        Self::without_content(MessageStatus::Failed, Some(ReplyErrorCode::Interrupted))
     }
 
     /// A reply without text is refunded and supersedes nothing.

@@ -141,3 +141,23 @@ async fn refuses_superseded_reply(pool: PgPool) {
 
     response.assert_error(StatusCode::NOT_FOUND, "not_found");
 }
+
+#[sqlx::test]
+async fn does_not_rewrite_superseded_reply(pool: PgPool) {
+    let (server, chat) = start_test_chat(pool).await;
+    let original = chat.send_message("Question").await;
+    let regenerated = chat.regenerate_reply(&original).await;
+    let get_row_version = async || -> String {
+        let query = sqlx::query_scalar("SELECT xmin::text FROM messages WHERE id = $1::uuid");
+        query
+            .bind(original.get_reply_id())
+            .fetch_one(&server.pool)
+            .await
+            .unwrap()
+    };
+    let row_version = get_row_version().await;
+
+    chat.regenerate_reply(&regenerated).await;
+
+    assert_eq!(get_row_version().await, row_version);
+}

@@ -1,16 +1,7 @@
 use sqlx::PgPool;
 
 use super::start_test_chat;
-use crate::{provider_mock::*, support::*};
-
-async fn wait_for_blocked_statement(pool: &PgPool) {
-    let statement = "SELECT FROM pg_stat_activity
-        WHERE datname = current_database() AND wait_event_type = 'Lock'";
-    wait_until("a statement waits for a lock", async || {
-        sqlx::query(statement).fetch_optional(pool).await.unwrap()
-    })
-    .await;
-}
+use crate::provider_mock::*;
 
 #[sqlx::test]
 async fn finishes_reply_after_disconnect_for_one_charge(pool: PgPool) {
@@ -32,15 +23,11 @@ async fn finishes_reply_after_disconnect_for_one_charge(pool: PgPool) {
 #[sqlx::test]
 async fn generates_reply_when_client_disconnects_during_charge(pool: PgPool) {
     let (server, chat) = start_test_chat(pool).await;
-    let mut balance_lock = server.pool.begin().await.unwrap();
-    sqlx::query("SELECT FROM balances FOR UPDATE")
-        .execute(&mut *balance_lock)
-        .await
-        .unwrap();
+    let balance_lock = server.lock_rows("SELECT FROM balances FOR UPDATE").await;
 
     tokio::select! {
     _ = chat.start_reply("Question") => panic!("the reply started without its charge"),
-    () = wait_for_blocked_statement(&server.pool) => {}
+    () = server.wait_for_blocked_statement() => {}
     }
     // The server handles the reset of the dropped request before this one on the same connection.
     chat.get_conversation().await;

@@ -33,6 +33,30 @@ async fn starts_with_both_messages_and_new_balance(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn ends_with_message_as_stored(pool: PgPool) {
+    let (_server, chat) = start_test_chat(pool).await;
+
+    let end = chat.send_message("Question").await.end;
+
+    let page = chat.client.get_json(&chat.build_messages_path()).await;
+    assert_eq!(end["message"], page["items"][0]);
+}
+
+#[sqlx::test]
+async fn ends_with_renewed_balance_when_period_ends_during_reply(pool: PgPool) {
+    let (server, chat) = start_test_chat(pool).await;
+    let (stream, gate) = chat.start_paused_reply(&server).await;
+
+    server.end_period(&chat.client).await;
+    gate.open();
+
+    stream
+        .read_to_end()
+        .await
+        .assert_end("done", "First second", 50);
+}
+
+#[sqlx::test]
 async fn sends_first_delta_before_provider_finishes(pool: PgPool) {
     let (server, chat) = start_test_chat(pool).await;
 

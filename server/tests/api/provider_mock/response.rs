@@ -1,4 +1,5 @@
 use std::convert::Infallible;
+use std::time::Duration;
 
 use axum::body::Body;
 use axum::http::{HeaderMap, StatusCode};
@@ -7,6 +8,8 @@ use bytes::Bytes;
 use futures::{StreamExt, stream};
 use serde_json::{Value, json};
 use tokio_util::sync::CancellationToken;
+
+const PACED_PART_INTERVAL: Duration = Duration::from_millis(20);
 
 /// Suspends a response until the test opens it.
 #[derive(Clone, Default)]
@@ -26,6 +29,7 @@ impl Gate {
 pub enum BodyPart {
     Bytes(Bytes),
     WaitFor(Gate),
+    Delay(Duration),
 }
 
 #[derive(Clone)]
@@ -69,6 +73,13 @@ impl MockResponse {
         self
     }
 
+    /// Sends the parts at the pace of a real model, so that the server throttles its reads.
+    pub fn with_pacing(self) -> Self {
+        let delay_part = |part| [BodyPart::Delay(PACED_PART_INTERVAL), part];
+        let body_parts = self.body_parts.into_iter().flat_map(delay_part).collect();
+        Self { body_parts, ..self }
+    }
+
     /// Sends nothing, not even the headers, until `gate` is open.
     pub fn hold_until(self, gate: &Gate) -> Self {
         Self {
@@ -86,6 +97,10 @@ impl MockResponse {
                 BodyPart::Bytes(bytes) => Some(Ok::<_, Infallible>(bytes)),
                 BodyPart::WaitFor(gate) => {
                     gate.wait_until_open().await;
+                    None
+                }
+                BodyPart::Delay(duration) => {
+                    tokio::time::sleep(duration).await;
                     None
                 }
             }

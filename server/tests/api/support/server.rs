@@ -8,12 +8,12 @@ use std::{
 use clap::{CommandFactory, FromArgMatches};
 use khayal_server::{app, http::TlsListener, settings::Settings, state::AppState};
 use serde_json::json;
-use sqlx::{ConnectOptions, PgPool};
+use sqlx::{ConnectOptions, PgPool, PgTransaction};
 use tempfile::TempDir;
 use tokio::task::JoinHandle;
 use uuid::Uuid;
 
-use super::{Plan, TestClient, mailbox::Mailbox, settings::TestSettings};
+use super::{Plan, TestClient, mailbox::Mailbox, settings::TestSettings, wait_until};
 use crate::provider_mock::ProviderMock;
 
 const CAPABILITIES: [&str; 8] = [
@@ -143,6 +143,28 @@ impl TestServer {
     /// Runs `statement`, typically to move a deadline into the past.
     pub async fn execute_sql(&self, statement: &'static str) {
         sqlx::query(statement).execute(&self.pool).await.unwrap();
+    }
+
+    /// Runs `statement`, and returns the transaction that holds its locks.
+    pub async fn lock_rows(&self, statement: &'static str) -> PgTransaction<'static> {
+        let mut transaction = self.pool.begin().await.unwrap();
+        sqlx::query(statement)
+            .execute(&mut *transaction)
+            .await
+            .unwrap();
+        transaction
+    }
+
+    pub async fn wait_for_blocked_statement(&self) {
+        let statement = "SELECT FROM pg_stat_activity
+            WHERE datname = current_database() AND wait_event_type = 'Lock'";
+        wait_until("a statement waits for a lock", async || {
+            sqlx::query(statement)
+                .fetch_optional(&self.pool)
+                .await
+                .unwrap()
+        })
+        .await;
     }
 
     pub fn get_media_directory(&self) -> PathBuf {

@@ -1,16 +1,16 @@
-//! The clock on which every subscriber sends its deltas. Sharing it lets one wake-up of the
-//! runtime serve all streams.
+//! The clock on which replies are read from providers and sent to clients. Sharing it lets one
+//! wake-up of the runtime serve all streams.
 
 use std::{sync::LazyLock, time::Duration};
 
-use tokio::time::{Instant, sleep_until};
+use tokio::time::Instant;
 
-const TICK_INTERVAL: Duration = Duration::from_millis(50);
+pub const TICK_INTERVAL: Duration = Duration::from_millis(50);
 
 static FIRST_TICK: LazyLock<Instant> = LazyLock::new(Instant::now);
 
-pub async fn wait_for_next_tick() {
-    sleep_until(*FIRST_TICK + calculate_next_tick(FIRST_TICK.elapsed())).await;
+pub fn get_next_tick() -> Instant {
+    *FIRST_TICK + calculate_next_tick(FIRST_TICK.elapsed())
 }
 
 /// Returns the first multiple of `TICK_INTERVAL` after `elapsed`.
