@@ -12,6 +12,7 @@ const PHRASES = [
   'یہ PDF فائل کھولیں۔',
   '*یہ ضروری ہے۔ اسے یاد رکھیں۔*',
   '1947 میں آزادی ملی',
+  '`npm ci`',
 ];
 const MULTILINE_PHRASES = [
   'It is *very\nimportant* today',

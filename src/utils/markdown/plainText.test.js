@@ -11,6 +11,7 @@ test.each([
     '[NADRA](https://example.com/id)',
     'NADRA (https://example.com/id)',
   ],
+  ['bold text after code', 'Run `ls` and **wait**', 'Run ls and wait'],
   ['a bare address', 'See https://example.com', 'See https://example.com'],
   [
     'nested lists',
