@@ -3,7 +3,7 @@
 //! Closing the connection instead would reset it while the client is still sending, and the client
 //! would report a network error in place of the response.
 
-use std::{sync::Arc, time::Duration};
+use std::sync::Arc;
 
 use axum::{
     body::{Body, BodyDataStream, HttpBody},
@@ -11,13 +11,16 @@ use axum::{
     middleware::Next,
     response::Response,
 };
-use bytes::Bytes;
-use futures::{Stream, StreamExt, TryStreamExt, future, stream};
+use futures::{StreamExt, stream};
 use tokio::{sync::Mutex, time::timeout};
+
+use super::middleware::BODY_INACTIVITY_TIMEOUT;
 
 /// A body of this size fits the socket buffers, so its client is never left sending.
 const SMALL_BODY_BYTES: u64 = 16 * 1024;
-const DRAIN_TIMEOUT: Duration = Duration::from_secs(30);
+const MAX_DRAIN_BYTES: usize = 64 * 1024 * 1024;
+
+type SharedChunks = Arc<Mutex<BodyDataStream>>;
 
 pub async fn drain_refused_body(request: Request, next: Next) -> Response {
     let body_size = request.body().size_hint().exact();
@@ -26,21 +29,46 @@ pub async fn drain_refused_body(request: Request, next: Next) -> Response {
     }
     let (parts, body) = request.into_parts();
     let chunks = Arc::new(Mutex::new(body.into_data_stream()));
-    let handler_body = Body::from_stream(share_chunks(Arc::clone(&chunks)));
+    let handler_body = build_body(Arc::clone(&chunks));
     let response = next.run(Request::from_parts(parts, handler_body)).await;
     if !response.status().is_success() {
-        let drain = share_chunks(chunks).try_for_each(|_chunk| future::ok(()));
-        tokio::spawn(timeout(DRAIN_TIMEOUT, drain));
+        tokio::spawn(discard_chunks(chunks));
     }
     response
 }
 
-fn share_chunks(
-    chunks: Arc<Mutex<BodyDataStream>>,
-) -> impl Stream<Item = Result<Bytes, axum::Error>> {
-    let read_chunk = async |chunks: Arc<Mutex<BodyDataStream>>| {
+fn build_body(chunks: SharedChunks) -> Body {
+    let read_chunk = async |chunks: SharedChunks| {
         let chunk = chunks.lock().await.next().await?;
         Some((chunk, chunks))
     };
-    stream::unfold(chunks, read_chunk).fuse()
+    Body::from_stream(stream::unfold(chunks, read_chunk).fuse())
+}
+
+async fn discard_chunks(chunks: SharedChunks) {
+    let mut chunks = chunks.lock().await;
+    let mut byte_count = 0;
+    while byte_count < MAX_DRAIN_BYTES
+        && let Ok(Some(Ok(chunk))) = timeout(BODY_INACTIVITY_TIMEOUT, chunks.next()).await
+    {
+        byte_count += chunk.len();
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use bytes::Bytes;
+
+    use super::*;
+
+    #[tokio::test]
+    async fn stops_at_max_drain_bytes() {
+        let chunk = Bytes::from(vec![0; MAX_DRAIN_BYTES / 64]);
+        let body = Body::from_stream(stream::repeat(chunk).take(70).map(anyhow::Ok));
+        let chunks = Arc::new(Mutex::new(body.into_data_stream()));
+
+        discard_chunks(Arc::clone(&chunks)).await;
+
+        assert_eq!(chunks.lock().await.by_ref().count().await, 6);
+    }
 }

@@ -23,7 +23,7 @@ use uuid::Uuid;
 use super::{ApiError, ErrorCode, body_drain::drain_refused_body};
 use crate::telemetry;
 
-const BODY_INACTIVITY_TIMEOUT: Duration = Duration::from_secs(30);
+pub(super) const BODY_INACTIVITY_TIMEOUT: Duration = Duration::from_secs(30);
 
 pub fn apply_middleware(router: Router) -> Router {
     let compression = CompressionLayer::new()
