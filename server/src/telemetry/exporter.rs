@@ -4,6 +4,7 @@ use std::time::Duration;
 
 use anyhow::Context;
 use axum::{Router, routing::get};
+use futures::future;
 use metrics_exporter_prometheus::{PrometheusBuilder, PrometheusHandle};
 use tokio::net::TcpListener;
 
@@ -33,6 +34,12 @@ pub async fn start_exporter(state: &AppState) -> anyhow::Result<()> {
         .set_buckets(&DURATION_BUCKETS_SECONDS)?
         .install_recorder()?;
     start_upkeep(state, recorder.clone());
+    jobs::start_periodic_task(
+        state,
+        "queue metrics",
+        UPKEEP_INTERVAL,
+        |state| async move { Ok(jobs::measure_queues(&state.pool).await?) },
+    );
 
     tracing::info!(address = %listener.local_addr()?, "serving metrics");
     let router = Router::new().route("/metrics", get(async move || recorder.render()));
@@ -43,8 +50,8 @@ pub async fn start_exporter(state: &AppState) -> anyhow::Result<()> {
 
 /// The recorder keeps every histogram sample in memory until its upkeep runs.
 fn start_upkeep(state: &AppState, recorder: PrometheusHandle) {
-    jobs::start_periodic_task(state, "metrics upkeep", UPKEEP_INTERVAL, move |state| {
+    jobs::start_periodic_task(state, "metrics upkeep", UPKEEP_INTERVAL, move |_state| {
         recorder.run_upkeep();
-        async move { Ok(jobs::measure_queues(&state.pool).await?) }
+        future::ok(())
     });
 }
