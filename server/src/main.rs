@@ -1,3 +1,4 @@
+use anyhow::Context;
 use clap::Parser;
 use khayal_server::{
     app, database, documents, http, settings::Settings, state::AppState, telemetry,
@@ -39,7 +40,7 @@ fn main() -> anyhow::Result<()> {
 async fn run_server(settings: Settings) -> anyhow::Result<()> {
     initialize_logging()?;
     // A reply holds two sockets, and the usual soft limit is 1,024 file descriptors.
-    rlimit::increase_nofile_limit(u64::MAX)?;
+    rlimit::increase_nofile_limit(u64::MAX).context("cannot raise RLIMIT_NOFILE")?;
     let pool = database::connect_pool(&settings.database, &settings.transport_policy).await?;
     let listener = http::TlsListener::bind(&settings.listener).await?;
     let state = AppState::new(settings, pool)?;

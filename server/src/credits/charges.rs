@@ -40,7 +40,8 @@ pub struct Charge<'a> {
     pub user_id: Uuid,
     pub request: &'a PaidRequest,
     pub reason: ChargeReason,
-    /// The replies, creations or voices to pay for. Each is refundable on its own.
+    /// The replies, creations or voices to pay for, under new ids even in a repeated request.
+    /// Each is refundable on its own.
     pub job_ids: &'a [Uuid],
     pub cost_per_job: i32,
 }

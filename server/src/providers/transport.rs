@@ -73,3 +73,27 @@ fn build_stream_client() -> std::io::Result<StreamClient> {
         .pool_idle_timeout(POOL_IDLE_TIMEOUT)
         .build(connector))
 }
+
+#[cfg(test)]
+mod tests {
+    use std::sync::Arc;
+
+    use axum::Router;
+    use tokio::net::TcpListener;
+
+    use super::*;
+    use crate::providers::throttled_socket::ReadThrottle;
+
+    #[tokio::test]
+    async fn attaches_read_throttle_to_streamed_response() {
+        let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
+        let url = format!("http://{}", listener.local_addr().unwrap());
+        tokio::spawn(axum::serve(listener, Router::new()).into_future());
+        let transport = Transport::new().unwrap();
+        let request = transport.build_request(Method::GET, url.parse().unwrap());
+
+        let response = transport.open_stream(request).await.unwrap();
+
+        assert!(response.extensions().get::<Arc<ReadThrottle>>().is_some());
+    }
+}

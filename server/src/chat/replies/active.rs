@@ -29,8 +29,7 @@ pub(super) struct ReplySubscription {
     pub finished: CancellationToken,
     pub stop: CancellationToken,
     pub abort: CancellationToken,
-    /// False until the reply's row is committed.
-    is_stored: bool,
+    is_committed: bool,
 }
 
 /// Write access to an active reply. Dropping it releases the capacity and ends the subscriptions.
@@ -39,7 +38,7 @@ pub(super) struct ReplyPublisher {
     pub content: watch::Sender<ReplyContent>,
     /// Saves the subscribers a read of the row when it is set.
     pub end_event: Arc<OnceLock<EndEvent>>,
-    /// Cancelled when the user stops the reply, and with `abort`.
+    /// Cancelled when the user stops the reply.
     pub stop: CancellationToken,
     /// Cancelled when the row is no longer `streaming`: it was deleted, or the sweep failed it.
     pub abort: CancellationToken,
@@ -60,13 +59,12 @@ impl ActiveReplies {
         if subscriptions.len() >= self.capacity {
             return None;
         }
-        let abort = CancellationToken::new();
         let publisher = ReplyPublisher {
             reply_id: Uuid::now_v7(),
             content: watch::Sender::default(),
             end_event: Arc::default(),
-            stop: abort.child_token(),
-            abort,
+            stop: CancellationToken::new(),
+            abort: CancellationToken::new(),
             active_replies: self.clone(),
         };
         let subscription = ReplySubscription {
@@ -76,7 +74,7 @@ impl ActiveReplies {
             finished: CancellationToken::new(),
             stop: publisher.stop.clone(),
             abort: publisher.abort.clone(),
-            is_stored: false,
+            is_committed: false,
         };
         subscriptions.insert(publisher.reply_id, subscription);
         telemetry::record_active_replies(subscriptions.len());
@@ -87,10 +85,10 @@ impl ActiveReplies {
         self.lock_subscriptions().get(&reply_id).cloned()
     }
 
-    pub(super) fn list_stored_replies(&self) -> Vec<ReplySubscription> {
+    pub(super) fn list_committed_replies(&self) -> Vec<ReplySubscription> {
         let subscriptions = self.lock_subscriptions();
-        let stored_replies = subscriptions.values().filter(|reply| reply.is_stored);
-        stored_replies.cloned().collect()
+        let committed_replies = subscriptions.values().filter(|reply| reply.is_committed);
+        committed_replies.cloned().collect()
     }
 
     /// Does nothing when the reply has finished or runs in another process.
@@ -116,10 +114,10 @@ impl ActiveReplies {
 
 impl ReplyPublisher {
     /// Includes the reply in the heartbeats, which would abort it if its row were not committed.
-    pub fn mark_stored(&self) {
+    pub fn mark_committed(&self) {
         let mut subscriptions = self.active_replies.lock_subscriptions();
         if let Some(subscription) = subscriptions.get_mut(&self.reply_id) {
-            subscription.is_stored = true;
+            subscription.is_committed = true;
         }
     }
 

@@ -144,7 +144,7 @@ async fn charge_and_generate(
         }
     };
     transaction.commit().await?;
-    publisher.mark_stored();
+    publisher.mark_committed();
 
     let reply = lifecycle::run_reply(state.clone(), job, reply_row.clone(), publisher);
     state.tasks.spawn(reply.in_current_span());

@@ -56,7 +56,6 @@ async fn generate_moderated_reply(
             result.context("reply exceeded REPLY_TIMEOUT")??;
             MessageStatus::Done
         }
-        None if publisher.abort.is_cancelled() => return Ok(ReplyOutcome::interrupted()),
         None => MessageStatus::Stopped,
     };
     Box::pin(build_outcome(state, job, publisher, draft, status)).await

@@ -3,7 +3,7 @@
 use std::time::Duration;
 
 use sqlx::PgConnection;
-use tokio::time::sleep;
+use tokio::time::{sleep, timeout};
 
 use super::{
     active::ReplySubscription,
@@ -14,6 +14,8 @@ use crate::state::AppState;
 const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(2);
 /// Bounds the size of a statement, and the time for which it delays a final write.
 const REPLIES_PER_STATEMENT: usize = 100;
+/// Keeps an unresponsive connection from stopping the heartbeats of every reply.
+const STATEMENT_TIMEOUT: Duration = Duration::from_secs(5);
 
 /// Continues during shutdown, until the last reply has finished.
 pub fn start_heartbeats(state: AppState) {
@@ -34,14 +36,15 @@ async fn send_heartbeats(state: &AppState) {
     }
 }
 
-async fn send_heartbeat(state: &AppState) -> sqlx::Result<()> {
-    let replies = state.active_replies.list_stored_replies();
+async fn send_heartbeat(state: &AppState) -> anyhow::Result<()> {
+    let replies = state.active_replies.list_committed_replies();
     if replies.is_empty() {
         return Ok(());
     }
     let mut connection = state.pool.acquire().await?;
     for batch in replies.chunks(REPLIES_PER_STATEMENT) {
-        synchronize_replies(&mut connection, batch).await?;
+        let synchronization = synchronize_replies(&mut connection, batch);
+        timeout(STATEMENT_TIMEOUT, synchronization).await??;
     }
     Ok(())
 }

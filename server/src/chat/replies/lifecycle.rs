@@ -35,7 +35,10 @@ pub(super) async fn run_reply(
     initial_row: MessageRow,
     publisher: ReplyPublisher,
 ) {
-    let outcome = generate_reply(&state, &job, &publisher).await;
+    let outcome = tokio::select! {
+        outcome = generate_reply(&state, &job, &publisher) => outcome,
+        () = publisher.abort.cancelled() => ReplyOutcome::interrupted(),
+    };
     if let Err(error) = Box::pin(finish_reply(&state, &job, initial_row, publisher, outcome)).await
     {
         tracing::error!(error = format!("{error:#}"), "cannot finish reply");
@@ -111,7 +114,10 @@ fn build_end_event(
     outcome: &ReplyOutcome,
     reply: FinishedReply,
 ) -> Option<EndEvent> {
-    let credit_balance = reply.credit_balance.filter(|_| outcome.has_text())?;
+    if !outcome.has_text() {
+        return None;
+    }
+    let credit_balance = reply.credit_balance?;
     let row = MessageRow {
         status: outcome.status,
         error_code: outcome.error_code,

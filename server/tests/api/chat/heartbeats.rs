@@ -64,6 +64,26 @@ async fn does_not_abort_reply_whose_charge_is_uncommitted(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn continues_after_statement_that_never_returns(pool: PgPool) {
+    let (server, chat) = start_test_chat(pool).await;
+    let lock = server.lock_rows("SELECT pg_advisory_xact_lock(1)").await;
+    server
+        .execute_sql(
+            "ALTER TABLE messages
+             ADD CHECK (text <> 'Stalled' OR pg_advisory_xact_lock(1) IS NOT NULL)",
+        )
+        .await;
+    server.enqueue_paused_reply("Stalled", "never sent");
+    chat.start_reply("Question").await;
+    server.wait_for_blocked_statement().await;
+
+    let (stream, _gate) = chat.start_paused_reply(&server).await;
+
+    assert_eq!(wait_for_saved_text(&server, &stream.events).await, "First ");
+    lock.commit().await.unwrap();
+}
+
+#[sqlx::test]
 async fn continues_during_shutdown(pool: PgPool) {
     let (server, chat) = start_test_chat(pool).await;
     let (stream, _gate) = chat.start_paused_reply(&server).await;

@@ -1,6 +1,7 @@
 use std::collections::HashMap;
+use std::net::SocketAddr;
 
-use axum::extract::{FromRequest, Multipart, Request};
+use axum::extract::{ConnectInfo, FromRequest, Multipart, Request};
 use axum::http::header::CONTENT_TYPE;
 use axum::http::{HeaderMap, Method};
 use bytes::Bytes;
@@ -8,6 +9,7 @@ use serde_json::Value;
 
 #[derive(Clone, Debug)]
 pub struct RecordedRequest {
+    pub client_address: SocketAddr,
     pub method: Method,
     pub path: String,
     pub headers: HeaderMap,
@@ -19,7 +21,9 @@ pub struct RecordedRequest {
 
 impl RecordedRequest {
     pub(super) async fn from_request(request: Request) -> Self {
+        let &ConnectInfo(client_address) = request.extensions().get().unwrap();
         let mut recorded = Self {
+            client_address,
             method: request.method().clone(),
             path: request.uri().path().to_owned(),
             headers: request.headers().clone(),
