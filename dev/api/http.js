@@ -1,7 +1,5 @@
 const multer = require('multer');
 
-const DEFAULT_PAGE_SIZE = 30;
-
 class ApiError extends Error {
   constructor(status, code, limit) {
     super(`Refused by the API stand-in: ${code}`);
@@ -38,21 +36,10 @@ function removeById(items, id) {
   items.splice(items.indexOf(findById(items, id)), 1);
 }
 
-/** Returns the page of `items` that follows the item whose id is `cursor`. */
-function buildPage(items, { cursor, limit = DEFAULT_PAGE_SIZE }) {
-  const startIndex = items.findIndex(({ id }) => id === cursor) + 1;
-  const endIndex = startIndex + Number(limit);
-  return {
-    items: items.slice(startIndex, endIndex),
-    nextCursor: endIndex < items.length ? items[endIndex - 1].id : null,
-  };
-}
-
 const parseUpload = multer().single('file');
 
 module.exports = {
   ApiError,
-  buildPage,
   findById,
   parseUpload,
   removeById,

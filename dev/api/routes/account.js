@@ -3,7 +3,8 @@ const { Router } = require('express');
 const { strToU8, zipSync } = require('fflate');
 
 const { grantCredits } = require('../credits');
-const { ApiError, buildPage, removeById } = require('../http');
+const { ApiError, removeById } = require('../http');
+const { buildPage } = require('../pagination');
 const { buildAccount } = require('../users');
 
 function createAccountRouter(state) {
@@ -46,7 +47,7 @@ function createAccountRouter(state) {
   });
 
   router.get('/account/ledger', ({ user, query }, response) => {
-    response.json(buildPage(user.ledger, query));
+    response.json(buildPage(user.ledger, ['at'], query));
   });
 
   router.get('/account/export', ({ user }, response) => {

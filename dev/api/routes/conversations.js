@@ -1,8 +1,9 @@
 const { randomUUID } = require('node:crypto');
 const { Router } = require('express');
 
-const { buildPage, findById, removeById } = require('../http');
+const { findById, removeById } = require('../http');
 const { getMessageCost, listMessages } = require('../messages');
+const { buildPage } = require('../pagination');
 
 const PREVIEW_LENGTH = 120;
 
@@ -44,7 +45,7 @@ function createConversationRouter() {
           second.updatedAt - first.updatedAt,
       )
       .map(conversation => buildConversation(user, conversation));
-    response.json(buildPage(conversations, query));
+    response.json(buildPage(conversations, ['isPinned', 'updatedAt'], query));
   });
 
   router.post('/conversations', ({ user, body }, response) => {

@@ -10,7 +10,8 @@ const {
   refundCharge,
   runIdempotently,
 } = require('../credits');
-const { ApiError, buildPage, findById, removeById } = require('../http');
+const { ApiError, findById, removeById } = require('../http');
+const { buildPage } = require('../pagination');
 const { listVoices } = require('./voices');
 
 const ERROR_CODES = { failed: 'generation_failed', blocked: 'content_blocked' };
@@ -79,7 +80,7 @@ function createCreationRouter({ providers }) {
     const creations = user.creations.filter(creation =>
       matchesFilter(creation, query),
     );
-    response.json(buildPage(creations, query));
+    response.json(buildPage(creations, ['createdAt'], query));
   });
 
   router.post('/creations', (request, response) => {

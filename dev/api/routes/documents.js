@@ -2,13 +2,8 @@ const { randomUUID } = require('node:crypto');
 const { Router } = require('express');
 
 const { readSampleDocument } = require('../../fixtures/sampleDocument');
-const {
-  buildPage,
-  findById,
-  parseUpload,
-  removeById,
-  requireFound,
-} = require('../http');
+const { findById, parseUpload, removeById, requireFound } = require('../http');
+const { buildPage } = require('../pagination');
 
 function buildDocument({ pageTexts, ...fields }) {
   return { ...fields, pages: pageTexts.length };
@@ -25,7 +20,8 @@ function createDocumentRouter({ providers }) {
   const router = Router();
 
   router.get('/documents', ({ user, query }, response) => {
-    response.json(buildPage(user.documents.map(buildDocument), query));
+    const documents = user.documents.map(buildDocument);
+    response.json(buildPage(documents, ['createdAt'], query));
   });
 
   router.post('/documents', parseUpload, async (request, response) => {

@@ -3,9 +3,10 @@ const { Router } = require('express');
 
 const { Reply } = require('../Reply');
 const { runIdempotently } = require('../credits');
-const { buildPage, findById, parseUpload, requireFound } = require('../http');
+const { findById, parseUpload, requireFound } = require('../http');
 const { addMediaFile } = require('../media');
 const { buildPrompt, listMessages } = require('../messages');
+const { buildPage } = require('../pagination');
 const { transcribeRecording } = require('./voices');
 
 function findReply({ user, params }) {
@@ -26,7 +27,8 @@ function createMessageRouter({ providers }) {
   router.get('/conversations/:id/messages', (request, response) => {
     const { user, params, query } = request;
     const conversation = findById(user.conversations, params.id);
-    response.json(buildPage(listMessages(user, conversation.id), query));
+    const messages = listMessages(user, conversation.id);
+    response.json(buildPage(messages, ['turnNumber'], query));
   });
 
   router.post('/conversations/:id/messages', (request, response) => {

@@ -1,7 +1,7 @@
 const { randomBytes, randomUUID } = require('node:crypto');
 const { Router } = require('express');
 
-const { ApiError, buildPage, removeById } = require('../http');
+const { ApiError, removeById } = require('../http');
 const { createSession } = require('../users');
 
 const RELYING_PARTY = { id: 'localhost', name: 'Khayal' };
@@ -47,8 +47,8 @@ function createPasskeySignInRouter(state) {
 function createPasskeyRouter() {
   const router = Router();
 
-  router.get('/account/passkeys', ({ user, query }, response) => {
-    response.json(buildPage(user.passkeys.map(buildPasskey), query));
+  router.get('/account/passkeys', ({ user }, response) => {
+    response.json({ items: user.passkeys.map(buildPasskey), nextCursor: null });
   });
 
   router.post('/account/passkeys/options', ({ user }, response) => {

@@ -5,13 +5,7 @@ const { costs } = require('../../../server/data/catalog.json');
 const { renderSpeech } = require('../../providers/content/speech');
 const stockVoices = require('../../providers/content/stockVoices.json');
 const { chargeCredits, getPlan, runIdempotently } = require('../credits');
-const {
-  ApiError,
-  buildPage,
-  findById,
-  parseUpload,
-  removeById,
-} = require('../http');
+const { ApiError, findById, parseUpload, removeById } = require('../http');
 const { addMediaFile } = require('../media');
 
 const PREVIEW_SECONDS = 3;
@@ -79,7 +73,8 @@ function createVoiceRouter({ providers }) {
   const router = Router();
 
   router.get('/voices', ({ user, query }, response) => {
-    response.json(buildPage(listVoices(user, query.language), query));
+    const items = listVoices(user, query.language);
+    response.json({ items, nextCursor: null });
   });
 
   router.post('/voices', parseUpload, async (request, response) => {
