@@ -9,8 +9,8 @@ export const EMPTY_PAGES = {
   pageParams: [FIRST_PAGE_CURSOR],
 };
 
-/** The result of each running refetch, by its abort signal. */
-const refetchedLists = new WeakMap();
+/** The cached pages that each running refetch has yet to return, by its abort signal. */
+const keptPagesByRefetch = new WeakMap();
 
 /**
  * Returns the `infiniteQuery` options for a `{ items, nextCursor }` route.
@@ -26,9 +26,8 @@ export function buildCursorQuery(buildRequest) {
       getNextPageParam: lastPage => lastPage.nextCursor,
     },
     queryFn: async ({ queryArg, pageParam }, api, extraOptions, baseQuery) => {
-      if (refetchedLists.has(api.signal)) {
-        const { pages, pageParams } = refetchedLists.get(api.signal);
-        const keptPage = pages[pageParams.indexOf(pageParam)];
+      const keptPage = keptPagesByRefetch.get(api.signal)?.shift();
+      if (keptPage) {
         return { data: { ...keptPage, isStale: true } };
       }
 
@@ -43,7 +42,8 @@ export function buildCursorQuery(buildRequest) {
       const selectList = baseApi.endpoints[api.endpoint].select(queryArg);
       const { data: list } = selectList(api.getState());
       if (list && pageParam === FIRST_PAGE_CURSOR) {
-        refetchedLists.set(api.signal, replacePage(list, 0, page));
+        const { pages } = replacePage(list, 0, page);
+        keptPagesByRefetch.set(api.signal, pages.slice(1));
       }
       return { data: page };
     },

@@ -175,6 +175,58 @@ test.each([
   },
 );
 
+test('keeps the later pages when the first one ends at the cursor of the third', async () => {
+  const { getList, returnToForeground, serverItems } = await renderLoadedList();
+  serverItems.splice(1, PAGE_SIZE);
+
+  await returnToForeground();
+
+  expect(getList().items).toEqual(expect.arrayContaining(serverItems));
+});
+
+test('drops a removed item that ended the first page', async () => {
+  const { getList, returnToForeground, serverItems } = await renderLoadedList();
+  serverItems.splice(PAGE_SIZE - 1, 1);
+
+  await returnToForeground();
+
+  expect(getList().items).toEqual(serverItems);
+});
+
+test('loses no item to a page whose old cursor is inside the first page', async () => {
+  const {
+    getList,
+    returnToForeground,
+    scrollThroughList,
+    scrollToIndex,
+    serverItems,
+  } = await renderLoadedList();
+  await scrollToIndex(3 * PAGE_SIZE);
+  serverItems.splice(0, PAGE_SIZE + 1);
+  await returnToForeground();
+
+  await scrollThroughList();
+
+  expect(getList().items).toEqual(serverItems);
+});
+
+test('repeats no item when more are loaded after a stale page', async () => {
+  const { getList, returnToForeground, serverItems, waitUntilIdle } =
+    await renderLoadedList();
+  await act(() => getList().refresh());
+  await waitUntilIdle();
+  await act(() => getList().loadMore());
+  await waitUntilIdle();
+  serverItems.splice(0, PAGE_SIZE + 1);
+  await returnToForeground();
+
+  await act(() => getList().loadMore());
+
+  await waitUntilIdle();
+  const ids = getList().items.map(({ id }) => id);
+  expect(ids).toEqual([...new Set(ids)]);
+});
+
 /** Makes `respond` answer the request that follows the one for the first page. */
 function interceptStalePageRequest(getPage, respond) {
   getPage

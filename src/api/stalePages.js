@@ -7,9 +7,12 @@ import { sendRequest } from './requests';
  * @typedef {object} Page
  * @property {Array<{ id: string }>} items
  * @property {string | null} nextCursor
- * @property {{ url: string, params?: object }} [listRequest] Set on every page after the first.
+ * @property {{ url: string, params?: object }} [listRequest] The request for this page, without its cursor.
  * @property {boolean} [isStale] The server may have other items at this page's cursor.
  */
+
+/** Mutations that patch a cached list before the server has applied them. */
+const OPTIMISTIC_ENDPOINTS = ['deleteConversation', 'updateConversation'];
 
 /** The cached lists for which a stale page is being requested. */
 const refreshingLists = new WeakSet();
@@ -24,6 +27,7 @@ export function buildPageRequest({ url, params }, cursor) {
  */
 export const refreshStalePage =
   (endpointName, arg, visibleIds) => async (dispatch, getState) => {
+    await dispatch(waitForOptimisticMutations());
     const selectList = baseApi.endpoints[endpointName].select(arg);
     const { data: list } = selectList(getState());
     const pageIndex = list ? findStalePageIndex(list.pages, visibleIds) : -1;
@@ -58,32 +62,46 @@ export const refreshStalePage =
     }
   };
 
+/** Thunk. A page requested during such a mutation could undo its patch. */
+const waitForOptimisticMutations = () => async dispatch => {
+  const mutation = dispatch(baseApi.util.getRunningMutationsThunk()).find(
+    ({ arg }) => OPTIMISTIC_ENDPOINTS.includes(arg.endpointName),
+  );
+  if (mutation) {
+    await mutation;
+    await dispatch(waitForOptimisticMutations());
+  }
+};
+
 function findStalePageIndex(pages, visibleIds) {
-  const isVisible = page =>
-    page.items.some(({ id }) => visibleIds.includes(id));
-  const visiblePages = pages.some(page => page.isStale)
-    ? pages.filter(isVisible)
-    : [];
+  if (!pages.some(page => page.isStale)) {
+    return -1;
+  }
+  const isVisible = pages.map(page =>
+    page.items.some(({ id }) => visibleIds.includes(id)),
+  );
   return pages.findIndex(
     (page, index) =>
       page.isStale &&
-      [pages[index - 1], page, pages[index + 1]].some(nearPage =>
-        visiblePages.includes(nearPage),
-      ),
+      (isVisible[index - 1] || isVisible[index] || isVisible[index + 1]),
   );
 }
 
 /**
- * Returns `list` with `newPage`, a response, at `pageIndex`. If that page now
- * ends elsewhere, the next one takes the items that overflow it and is stale.
+ * Returns `list` with `newPage`, a response, at `pageIndex`, and without its
+ * items on other pages. If that page now ends elsewhere, the next one takes the
+ * items that overflow it and is stale.
  */
 export function replacePage(list, pageIndex, newPage) {
   const newIds = new Set(newPage.items.map(({ id }) => id));
-  const isInNewPage = ({ id }) => newIds.has(id);
-  const removeDuplicates = page =>
-    page.items.some(isInNewPage)
-      ? { ...page, items: page.items.filter(item => !isInNewPage(item)) }
+  const removeDuplicates = (page, index) => {
+    const items = page.items.filter(({ id }) => !newIds.has(id));
+    // An outdated cursor can return items that still belong to an earlier page.
+    const isStale = page.isStale || index < pageIndex;
+    return items.length < page.items.length
+      ? { ...page, items, isStale }
       : page;
+  };
 
   const pageCount = newPage.nextCursor ? list.pages.length : pageIndex + 1;
   const pages = list.pages.slice(0, pageCount).map(removeDuplicates);
@@ -92,10 +110,7 @@ export function replacePage(list, pageIndex, newPage) {
 
   const nextPage = pages[pageIndex + 1];
   if (nextPage && pageParams[pageIndex + 1] !== newPage.nextCursor) {
-    const oldItems = list.pages[pageIndex].items;
-    const overflowItems = oldItems.slice(
-      oldItems.findLastIndex(isInNewPage) + 1,
-    );
+    const overflowItems = findOverflowItems(list.pages, pageIndex, newPage);
     pages[pageIndex + 1] = {
       ...nextPage,
       items: [...overflowItems, ...nextPage.items],
@@ -104,4 +119,17 @@ export function replacePage(list, pageIndex, newPage) {
     pageParams[pageIndex + 1] = newPage.nextCursor;
   }
   return { pages, pageParams };
+}
+
+/** Returns the items of the page at `pageIndex` that follow the end of `newPage`. */
+function findOverflowItems(pages, pageIndex, newPage) {
+  const hasItem = (page, item) => page.items.some(({ id }) => id === item?.id);
+  const endsOnLaterPage = pages
+    .slice(pageIndex + 1)
+    .some(page => hasItem(page, newPage.items.at(-1)));
+  if (endsOnLaterPage) {
+    return [];
+  }
+  const { items } = pages[pageIndex];
+  return items.slice(items.findLastIndex(item => hasItem(newPage, item)) + 1);
 }

@@ -21,7 +21,7 @@ export const usePagedList = ({
 }) => {
   const dispatch = useDispatch();
   const visibleIdsRef = useRef([]);
-  const items = useMemo(() => getPageItems(currentData), [currentData]);
+  const items = useMemo(() => getUniqueItems(currentData), [currentData]);
 
   const refreshVisiblePage = useCallback(() => {
     if (currentData && !isFetching) {
@@ -55,3 +55,9 @@ export const usePagedList = ({
     onViewableItemsChanged,
   };
 };
+
+/** The page after a stale one has an outdated cursor, so it can repeat earlier items. */
+function getUniqueItems(data) {
+  const itemsById = new Map(getPageItems(data).map(item => [item.id, item]));
+  return [...itemsById.values()];
+}
