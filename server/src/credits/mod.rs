@@ -9,7 +9,10 @@ mod ledger;
 mod periods;
 mod receipts;
 
-pub use charges::{Charge, ChargeOutcome, ChargeReason, charge_credits, refund_charge};
+pub use charges::{
+    Charge, ChargeArgument, ChargeOutcome, ChargeReason, charge_credits, refund_charge,
+    resolve_unapplied_charge,
+};
 pub use idempotency::{IdempotencyKey, PaidRequest, find_repeated_request};
 pub use ledger::{LedgerEntry, list_ledger_entries, sum_team_usage};
 pub use periods::{

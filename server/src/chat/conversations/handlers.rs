@@ -208,7 +208,7 @@ async fn load_detail(
         Some(document_id) => documents::find_document(connection, user_id, document_id).await?,
         None => None,
     };
-    let history = History::load_latest(state, connection, id).await?;
+    let history = History::load_latest(state, connection, user_id, id).await?;
     let costs = &CATALOG.costs;
     let has_attachment = document.is_some() || history.has_photo();
     Ok(ConversationDetail {

@@ -12,7 +12,7 @@ pub use handlers::build_router;
 
 use crate::{http::ApiError, language::ReplyLanguage, media_files};
 
-#[derive(Clone, Copy, PartialEq, Serialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Debug, PartialEq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "message_role", rename_all = "snake_case")]
 pub enum MessageRole {

@@ -7,7 +7,7 @@ use sqlx::PgPool;
 use tokio::time::timeout;
 
 use super::{
-    ReplyJob, ReplyKey, ReplyOutcome,
+    ReplyJob, ReplyKey, ReplyOutcome, TurnTarget,
     active::ReplyPublisher,
     events::EndEvent,
     generation::generate_reply,
@@ -141,7 +141,7 @@ async fn store_outcome(
     if !outcome.has_text() {
         return store_and_refund(pool, job.key, outcome).await;
     }
-    if job.is_new_turn {
+    if matches!(job.target, TurnTarget::NewTurn) {
         return queries::finish_reply(&mut *pool.acquire().await?, job.key, outcome).await;
     }
     let mut transaction = pool.begin().await?;

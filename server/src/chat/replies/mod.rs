@@ -21,6 +21,7 @@ mod reply_language;
 mod speech;
 mod stream;
 mod system_prompt;
+mod turns;
 mod voice_turns;
 
 use serde::Serialize;
@@ -59,6 +60,17 @@ enum TurnTarget {
     Edit { turn_number: i32 },
 }
 
+impl TurnTarget {
+    fn existing_turn_number(self) -> Option<i32> {
+        match self {
+            Self::NewTurn => None,
+            Self::Regeneration { turn_number, .. } | Self::Edit { turn_number } => {
+                Some(turn_number)
+            }
+        }
+    }
+}
+
 /// The user message that a reply answers.
 struct Prompt {
     text: String,
@@ -84,8 +96,7 @@ struct ReplyKey {
 /// Everything that generating a reply needs.
 struct ReplyJob {
     key: ReplyKey,
-    /// False for a regeneration or an edit.
-    is_new_turn: bool,
+    target: TurnTarget,
     prompt: Prompt,
     history: History,
     document_id: Option<Uuid>,

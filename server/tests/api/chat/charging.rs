@@ -130,3 +130,39 @@ async fn aborts_reply_of_deleted_conversation_without_refund(pool: PgPool) {
     assert!(stream.read_to_end().await.end.is_null());
     assert_eq!(chat.client.get_credit_balance().await, 49);
 }
+
+#[sqlx::test]
+async fn does_not_charge_for_conversation_deleted_during_admission(pool: PgPool) {
+    let (server, chat) = start_test_chat(pool).await;
+    let deletion = server.lock_rows("DELETE FROM conversations").await;
+
+    let commit_deletion = async {
+        server.wait_for_blocked_statements(1).await;
+        deletion.commit().await.unwrap();
+    };
+    let (response, ()) = tokio::join!(
+        send_request(chat.build_send_request("Question")),
+        commit_deletion
+    );
+
+    response.assert_error(StatusCode::NOT_FOUND, "not_found");
+    assert_eq!(chat.client.get_credit_balance().await, 50);
+}
+
+#[sqlx::test]
+async fn accepts_key_of_refused_request_after_upgrade(pool: PgPool) {
+    let (server, chat) = start_test_chat(pool).await;
+    server.set_credit_balance(&chat.client, 0).await;
+    let build_request = || {
+        chat.build_send_request("Question")
+            .header("Idempotency-Key", "key-1")
+    };
+    send_request(build_request())
+        .await
+        .assert_error(StatusCode::PAYMENT_REQUIRED, "insufficient_credits");
+    chat.client.purchase_plan(Plan::Business).await;
+
+    let reply = read_reply(build_request()).await;
+
+    assert_eq!(reply.end["message"]["status"], "done");
+}

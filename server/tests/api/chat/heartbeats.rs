@@ -51,7 +51,7 @@ async fn does_not_abort_reply_whose_charge_is_uncommitted(pool: PgPool) {
     let lock = server.lock_rows("SELECT FROM balances FOR UPDATE").await;
 
     let unlock_after_heartbeat = async {
-        server.wait_for_blocked_statement().await;
+        server.wait_for_blocked_statements(1).await;
         server
             .execute_sql("UPDATE messages SET text = '' WHERE status = 'streaming'")
             .await;
@@ -75,7 +75,7 @@ async fn continues_after_statement_that_never_returns(pool: PgPool) {
         .await;
     server.enqueue_paused_reply("Stalled", "never sent");
     chat.start_reply("Question").await;
-    server.wait_for_blocked_statement().await;
+    server.wait_for_blocked_statements(1).await;
 
     let (stream, _gate) = chat.start_paused_reply(&server).await;
 

@@ -27,7 +27,7 @@ async fn generates_reply_when_client_disconnects_during_charge(pool: PgPool) {
 
     tokio::select! {
     _ = chat.start_reply("Question") => panic!("the reply started without its charge"),
-    () = server.wait_for_blocked_statement() => {}
+    () = server.wait_for_blocked_statements(1) => {}
     }
     // The server handles the reset of the dropped request before this one on the same connection.
     chat.get_conversation().await;

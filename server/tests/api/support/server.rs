@@ -155,14 +155,12 @@ impl TestServer {
         transaction
     }
 
-    pub async fn wait_for_blocked_statement(&self) {
+    pub async fn wait_for_blocked_statements(&self, statement_count: usize) {
         let statement = "SELECT FROM pg_stat_activity
             WHERE datname = current_database() AND wait_event_type = 'Lock'";
-        wait_until("a statement waits for a lock", async || {
-            sqlx::query(statement)
-                .fetch_optional(&self.pool)
-                .await
-                .unwrap()
+        wait_until("the statements wait for a lock", async || {
+            let rows = sqlx::query(statement).fetch_all(&self.pool).await.unwrap();
+            (rows.len() >= statement_count).then_some(())
         })
         .await;
     }
