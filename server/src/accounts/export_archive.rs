@@ -8,7 +8,6 @@ use crate::state::AppState;
 
 /// `S_IFREG` and `rw-r--r--`. Without a mode, `unzip` creates unreadable files.
 const REGULAR_FILE_MODE: u16 = 0o100_644;
-const MAX_BUFFERED_FILE_BYTES: usize = 1024 * 1024;
 
 /// The ZIP archive that each feature writes its part of an export to. Build every `path` from
 /// ids, never from user text.
@@ -33,27 +32,16 @@ impl ExportArchive {
     pub async fn write_text(&mut self, path: &str, text: &str) -> anyhow::Result<()> {
         Ok(self
             .writer
-            .write_entry_whole(build_entry(path, Compression::Deflate), text.as_bytes())
+            .write_entry_whole(build_entry(path), text.as_bytes())
             .await?)
     }
 
-    /// Copies a file from media storage, with bounded memory.
+    /// Copies a file from media storage without holding it in memory.
     pub async fn write_media(&mut self, path: &str, file_name: &str) -> anyhow::Result<()> {
         let mut chunks = self.state.media.open_stream(file_name, None).await?;
-        let mut buffer = Vec::new();
-        while buffer.len() <= MAX_BUFFERED_FILE_BYTES {
-            let Some(chunk) = chunks.try_next().await? else {
-                // Media is already compressed.
-                let entry = build_entry(path, Compression::Stored);
-                return Ok(self.writer.write_entry_whole(entry, &buffer).await?);
-            };
-            buffer.extend_from_slice(&chunk);
-        }
-
-        // Streaming ZIP readers cannot find the end of a stored entry whose size follows its data.
-        let entry = build_entry(path, Compression::Deflate);
-        let mut entry_writer = self.writer.write_entry_stream(entry).await?;
-        entry_writer.write_all(&buffer).await?;
+        // Media is already compressed. It is deflated anyway, because streaming ZIP readers
+        // cannot find the end of a stored entry whose size follows its data.
+        let mut entry_writer = self.writer.write_entry_stream(build_entry(path)).await?;
         while let Some(chunk) = chunks.try_next().await? {
             entry_writer.write_all(&chunk).await?;
         }
@@ -66,8 +54,8 @@ impl ExportArchive {
     }
 }
 
-fn build_entry(path: &str, compression: Compression) -> ZipEntryBuilder {
-    ZipEntryBuilder::new(path.into(), compression)
+fn build_entry(path: &str) -> ZipEntryBuilder {
+    ZipEntryBuilder::new(path.into(), Compression::Deflate)
         .last_modification_date(Utc::now().into())
         .unix_permissions(REGULAR_FILE_MODE)
 }
