@@ -1,8 +1,8 @@
 //! The reply lifecycle.
 //!
-//! `handlers` build a [`ReplyRequest`]. `admission` charges it and spawns `lifecycle`, which runs
-//! `generation` and stores the outcome. `heartbeat` saves the progress, and `stream` sends it to
-//! any number of clients, none of which affects the reply.
+//! `handlers` build a [`ReplyRequest`]. `admission` has `turns` store and charge it, and spawns
+//! `lifecycle`, which runs `generation` and stores the outcome. `heartbeat` saves the progress, and
+//! `stream` sends it to any number of clients, none of which affects the reply.
 //!
 //! A future is as large as its largest step. The brief steps of a reply are boxed, so that their
 //! memory is not held while its text streams.
